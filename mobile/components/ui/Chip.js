@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { makeStyles } from '../../styles';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A quick choice. Given `selected` it is a checkbox (or pass role="radio"); without, a button. */
+export function Chip({ label, icon, selected, style, ...rest }) {
+  const styles = useStyles();
+  const ink = selected ? 'primary' : 'text';
+  const shownIcon = icon ?? (selected && 'check');
+  const state = selected === undefined ? {} : { role: 'checkbox', 'aria-checked': selected };
+  return (
+    <Touchable
+      haptic="select"
+      aria-label={label}
+      style={[styles.chip, selected && styles.chosenChip, rest.disabled && styles.disabled, style]}
+      {...state}
+      {...rest}
+    >
+      {shownIcon && <Icon name={shownIcon} size={16} color={ink} />}
+      <Text variant="label" color={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One choice out of two to four `{value, label}`. */
+export function Segmented({ label, options, value, onChange, style }) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            haptic="select"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosenSegment]}
+          >
+            <Text
+              variant="label"
+              color={chosen ? 'onPrimary' : 'quiet'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosenChip: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  disabled: { opacity: 0.5 },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: radius.md + 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.md,
+  },
+  chosenSegment: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,45 @@
+import { radius, size as sizes, useTheme } from '../../styles';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  plain: { ink: 'quiet' },
+  soft: { fill: 'primarySoft', ink: 'primary' },
+  solid: { fill: 'primary', ink: 'onPrimary' },
+  card: { fill: 'card', ink: 'text' },
+  header: { fill: 'headerTile', ink: 'onHeader' },
+};
+
+/**
+ * @param label what a screen reader says
+ * @param variant plain, soft, solid, card (over a map or photo) or header (on the gradient)
+ */
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  size = sizes.target,
+  badge,
+  style,
+  children,
+  ...rest
+}) {
+  const { colors } = useTheme();
+  const { fill, ink } = VARIANTS[variant];
+  const shape = {
+    width: size,
+    height: size,
+    backgroundColor: colors[fill],
+    opacity: rest.disabled ? 0.4 : 1,
+  };
+  return (
+    <Touchable haptic="tap" aria-label={label} style={[ROUND, shape, style]} {...rest}>
+      <Icon name={icon} size={Math.round(size / 2)} color={ink} />
+      <Badge count={badge} />
+      {children}
+    </Touchable>
+  );
+}
+
+const ROUND = { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' };

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSpring } from '../../hooks/useSpring';
+import { makeStyles, space } from '../../styles';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { AboveKeyboard } from './Keyboard';
+import { Row, Stack } from './Layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import { Toasts } from './Toasts';
+
+/**
+ * A bottom sheet that scrolls and stays above the keyboard. Its children exist only while it is visible.
+ * The backdrop, the close button, Escape and Android's back button all call `onClose`.
+ * @param footer the main action, fixed under the scrolling content
+ * @param dirty asks before closing, so that typed text isn't lost
+ */
+export function Sheet({ visible = true, ...rest }) {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const shown = useSpring(1, 0);
+  const [asking, setAsking] = useState(false);
+  const close = () => (dirty ? setAsking(true) : onClose());
+  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [320, 0], extrapolate: 'clamp' });
+  const actions = asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <Animated.View style={[styles.scrim, { opacity: shown }]} />
+      <AboveKeyboard tuck={insets.bottom} style={[styles.frame, { paddingTop: insets.top }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.outside} />
+        <Animated.View
+          onAccessibilityEscape={close}
+          style={[styles.sheet, { paddingBottom: insets.bottom + space.xs, transform: [{ translateY }] }]}
+        >
+          <Row align="flex-start" style={styles.head}>
+            <Stack flex gap={2} style={styles.titles}>
+              <Text role="heading" aria-level={2} variant="title">
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="small" color="quiet">
+                  {subtitle}
+                </Text>
+              )}
+            </Stack>
+            <IconButton icon="x" label={t('common.close')} onPress={close} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
+        </Animated.View>
+      </AboveKeyboard>
+      <Toasts />
+    </Modal>
+  );
+}
+
+function DiscardQuestion({ onKeep, onDiscard }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tone="warning" message={t('common.discardQuestion')} />
+      <Row>
+        <Button flex variant="dangerSoft" title={t('common.discard')} onPress={onDiscard} />
+        <Button flex title={t('common.keepEditing')} onPress={onKeep} />
+      </Row>
+    </>
+  );
+}
+
+/** Asks before something that can't be undone. `error` is a sentence, shown when the action was refused. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  busy,
+  error,
+  onConfirm,
+  ...sheet
+}) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Notice tone="danger" message={error} />
+      <Button variant={danger ? 'danger' : 'primary'} title={confirmLabel} busy={busy} onPress={onConfirm} />
+      <Button variant="ghost" title={cancelLabel ?? t('common.notNow')} onPress={sheet.onClose} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} footer={footer}>
+      {Boolean(message) && <Text color="quiet">{message}</Text>}
+      {sheet.children}
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size }) => ({
+  scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
+  frame: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: space.xl, outlineWidth: 0, outlineStyle: 'solid' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.readable,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.page,
+  },
+  head: { paddingTop: space.ms, paddingLeft: space.lg, paddingRight: space.sm },
+  titles: { paddingTop: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.ms },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.ms },
+}));

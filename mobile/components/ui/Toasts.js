@@ -1,0 +1,70 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSpring } from '../../hooks/useSpring';
+import { toast } from '../../services/toast';
+import { makeStyles } from '../../styles';
+import { IconTile } from './Icon';
+import { Stack } from './Layout';
+import { ICON_OF_TONE } from './Notice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Draws the current message of `services/toast`. */
+export function Toasts() {
+  const current = useSyncExternalStore(toast.subscribe, toast.current);
+  const { top } = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={[styles.host, { top }]}>
+      {current && <Banner key={current.message} {...current} />}
+    </View>
+  );
+}
+
+function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
+  const styles = useStyles();
+  const translateY = useSpring(0, -120);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  function open() {
+    toast.hide();
+    onPress();
+  }
+  // A banner with nothing to open lets taps through to the header under it.
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Animated.View style={[styles.slide, { transform: [{ translateY }] }, !onPress && styles.untouchable]}>
+      <Frame testID="toast" style={styles.banner} {...(onPress && { onPress: open })}>
+        <IconTile name={icon} tone={tone} size={36} />
+        <Stack flex gap={0}>
+          {Boolean(title) && <Text variant="label">{title}</Text>}
+          <Text variant={title ? 'small' : 'label'}>{message}</Text>
+        </Stack>
+      </Frame>
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+  host: {
+    position: 'absolute',
+    left: space.ms,
+    right: space.ms,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  slide: { width: '100%', maxWidth: size.readable, marginTop: space.sm },
+  untouchable: { pointerEvents: 'none' },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.ms,
+    padding: space.ms,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadow.floating,
+  },
+}));

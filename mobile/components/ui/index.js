@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip, Segmented } from './Chip';
+export { Field, FieldError } from './Field';
+export { Icon, IconTile } from './Icon';
+export { IconButton } from './IconButton';
+export { Divider, Row, Stack } from './Layout';
+export { Notice } from './Notice';
+export { Pill } from './Pill';
+export { Menu, MenuRow, ToggleRow, ValueRow } from './Rows';
+export { SearchField } from './SearchField';
+export { Section } from './Section';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { Skeleton, SkeletonCards } from './Skeleton';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

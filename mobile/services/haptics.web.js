@@ -1,0 +1,3 @@
+const still = () => {};
+
+export const haptics = { select: still, tap: still, success: still, error: still };
