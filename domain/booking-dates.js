@@ -1,0 +1,100 @@
+// A `calendar` is what GET /offer gives, `{today, firstDropDate, lastDropDate, rules, fullDays}`, with the
+// chosen size's `sizeLabel` and `freeOn(day)`. The app and the server judge dates by the same functions.
+import { addDays, daysBetween, eachDay, weekdayOf } from './dates.js';
+import { conflict, Refusal } from './refusal.js';
+
+const SEARCH_DAYS = 120;
+
+const ownRule = (code, field, params) => new Refusal(code, { field, params, details: { waivable: true } });
+
+/** Why no truck can come on this day, or null. */
+export function stopRefusal(date, field, { rules, fullDays, waived }) {
+  if (waived) return null;
+  if (rules.closedWeekdays.includes(weekdayOf(date)) || rules.holidays.includes(date)) {
+    return ownRule('day_closed', field, { date });
+  }
+  return fullDays.includes(date) ? ownRule('day_full', field, { date }) : null;
+}
+
+/** Why a container can't be held on each of these days, or null. Nobody can waive this. */
+export function shortageRefusal(from, to, field, { freeOn, sizeLabel }) {
+  const date = eachDay(from, to).find((day) => freeOn(day) < 1);
+  return date ? conflict('no_container', { field, params: { date, size: sizeLabel } }) : null;
+}
+
+function timingRefusal(dropDate, { today, firstDropDate, lastDropDate, rules, waived }) {
+  if (dropDate < today) {
+    return new Refusal('date_past', { field: 'dropDate', params: { date: waived ? today : firstDropDate } });
+  }
+  if (waived) return null;
+  if (dropDate < firstDropDate) {
+    return ownRule('lead_time', 'dropDate', { hours: rules.minLeadHours, date: firstDropDate });
+  }
+  if (dropDate > lastDropDate) {
+    return ownRule('booking_window', 'dropDate', { days: rules.bookingWindowDays, date: lastDropDate });
+  }
+  return null;
+}
+
+export const dropRefusal = (dropDate, calendar) =>
+  timingRefusal(dropDate, calendar) ??
+  stopRefusal(dropDate, 'dropDate', calendar) ??
+  shortageRefusal(dropDate, dropDate, 'dropDate', calendar);
+
+/** Even a waived rental ends within this many days. */
+export const LONGEST_RENTAL_DAYS = 730;
+
+export function pickupRefusal({ dropDate, pickupDate }, calendar) {
+  const field = 'pickupDate';
+  const { today, rules, waived } = calendar;
+  if (pickupDate < dropDate) return new Refusal('pickup_before_drop', { field });
+  if (pickupDate < today) return new Refusal('date_past', { field, params: { date: today } });
+  const days = waived ? LONGEST_RENTAL_DAYS : rules.maxRentalDays;
+  if (daysBetween(dropDate, pickupDate) > days) {
+    const params = { days, date: addDays(dropDate, days) };
+    return new Refusal('rental_too_long', { field, params, details: { waivable: !waived } });
+  }
+  return (
+    stopRefusal(pickupDate, field, calendar) ??
+    shortageRefusal(dropDate < today ? today : dropDate, pickupDate, field, calendar)
+  );
+}
+
+export const datesRefusal = (dates, calendar) =>
+  dropRefusal(dates.dropDate, calendar) ?? pickupRefusal(dates, calendar);
+
+function nearest(candidateAt, count) {
+  const found = [];
+  for (let step = 0; step <= 2 * SEARCH_DAYS && found.length < count; step += 1) {
+    const candidate = candidateAt(step % 2 ? Math.ceil(step / 2) : -step / 2);
+    if (candidate) found.push(candidate);
+  }
+  return found;
+}
+
+const byDates = (one, other) =>
+  one.dropDate.localeCompare(other.dropDate) || one.pickupDate.localeCompare(other.pickupDate);
+
+/** The pickups nearest to the one asked for that work with this drop date, and fall after `after`. */
+export function nearestPickups({ dropDate, pickupDate, after = '' }, calendar, count = 3) {
+  const longest = addDays(dropDate, calendar.rules.maxRentalDays);
+  const wanted = pickupDate > longest && !calendar.waived ? longest : pickupDate;
+  return nearest((shift) => {
+    const dates = { dropDate, pickupDate: addDays(wanted, shift) };
+    return dates.pickupDate > after && !pickupRefusal(dates, calendar) ? dates : null;
+  }, count).sort(byDates);
+}
+
+/** The rentals nearest to the one asked for that work, of the same length or up to three days off it. */
+export function nearestDates({ dropDate, pickupDate }, calendar, count = 3) {
+  const { firstDropDate, lastDropDate, rules } = calendar;
+  const length = Math.max(0, Math.min(daysBetween(dropDate, pickupDate), rules.maxRentalDays));
+  const wanted = dropDate < firstDropDate ? firstDropDate : dropDate > lastDropDate ? lastDropDate : dropDate;
+  return nearest((shift) => {
+    const drop = addDays(wanted, shift);
+    if (dropRefusal(drop, calendar)) return null;
+    return [0, 1, -1, 2, -2, 3, -3]
+      .map((slack) => ({ dropDate: drop, pickupDate: addDays(drop, length + slack) }))
+      .find((dates) => !pickupRefusal(dates, calendar));
+  }, count).sort(byDates);
+}
