@@ -1,0 +1,91 @@
+import autoload from '@fastify/autoload';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { notFound } from '#domain/refusal.js';
+import { connect } from './db/connect.js';
+import { migrate } from './db/migrate.js';
+import { guardRoutes, requireAccessRules } from './platform/access.js';
+import { loadAdapters } from './platform/adapters.js';
+import { createBus } from './platform/bus.js';
+import { sendRefusal, validateWithZod } from './platform/errors.js';
+import { writeOnce } from './platform/idempotency.js';
+import { translatorFor } from './platform/localization.js';
+import { createTasks } from './platform/tasks.js';
+import { keepTidy } from './platform/tidy.js';
+import { readScope } from './platform/work.js';
+import { serveWebApp } from './site/web-app.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+const processClock = () => new Date().toISOString();
+
+/** The whole server, not yet listening. `clock()` gives the time as ISO text. */
+export async function buildApp({ settings, clock = processClock, adapters, logger = { level: 'warn' } }) {
+  const app = Fastify({
+    logger,
+    // A request's address may hold a token.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.trustProxy,
+  });
+  app.decorate('settings', settings);
+  app.decorate('clock', clock);
+  app.decorate('adapters', { ...(await loadAdapters(settings)), ...adapters });
+  app.decorate('publicUrl', () => settings.publicUrl ?? app.listeningOrigin);
+  app.decorate('routeTable', []);
+  await openStorage(app);
+  extendRequests(app);
+
+  await app.register(cors, { methods: ['GET', 'POST', 'PATCH', 'PUT', 'DELETE'], maxAge: 86_400 });
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, {
+    openapi: { info: { title: 'Dumpster Hauling', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  guardRoutes(app);
+  await app.register(serveWebApp);
+  await app.register(async (features) => {
+    requireAccessRules(features);
+    await features.register(autoload, {
+      dir: import.meta.dirname,
+      matchFilter: /routes\.js$/,
+      dirNameRoutePrefix: false,
+      indexPattern: /^$/,
+      forceESM: true,
+    });
+  });
+  return app;
+}
+
+async function openStorage(app) {
+  app.decorate('db', connect(app.settings, app.log));
+  await migrate(app.db);
+  app.decorate('bus', await createBus(app.settings, app.log));
+  app.decorate('tasks', createTasks(app));
+  await keepTidy(app);
+  app.addHook('onClose', async () => {
+    await app.tasks.stop();
+    await app.bus.close();
+    await app.db.destroy();
+  });
+}
+
+function extendRequests(app) {
+  app.setValidatorCompiler(validateWithZod);
+  app.setErrorHandler(sendRefusal);
+  app.setNotFoundHandler((request, reply) => sendRefusal(notFound(), request, reply));
+  app.decorateRequest('t', {
+    getter() {
+      return translatorFor(this.headers['accept-language']);
+    },
+  });
+  app.decorateRequest('read', function read() {
+    return readScope(app, { businessId: this.actor?.businessId, actor: this.actor });
+  });
+  app.decorateRequest('write', function write(change, options) {
+    return writeOnce(this, change, options);
+  });
+}

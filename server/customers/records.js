@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '#domain/refusal.js';
+import { searchableText } from '#domain/text.js';
+
+const recordsOf = ({ db, business }) =>
+  db.selectFrom('customers').selectAll().where('businessId', '=', business.id);
+
+export const customerSearchText = ({ name, phone, email }) => searchableText(name, phone, email);
+
+export const findCustomer = (scope, id) => recordsOf(scope).where('id', '=', id).executeTakeFirst();
+
+function insertCustomer(work, { id, userId, name, phone, email }) {
+  const person = { name, phone: phone ?? null, email: email ?? null };
+  return work.db
+    .insertInto('customers')
+    .values({
+      businessId: work.business.id,
+      id,
+      userId,
+      ...person,
+      searchText: customerSearchText(person),
+      createdAt: work.now,
+    })
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** The record of someone who books for themselves. */
+export async function ownCustomerRecord(work, userId) {
+  const user = () => work.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  return (await findCustomer(work, userId)) ?? insertCustomer(work, { ...(await user()), userId });
+}
+
+/** Joins the records that staff entered to members who have verified the same phone or email. */
+export async function linkCustomerRecords(work, { userId, customerId }) {
+  const { db, business } = work;
+  const matches = await db
+    .selectFrom('customers')
+    .innerJoin('users', (join) =>
+      join.on((row) =>
+        row.or([
+          row('users.phone', '=', row.ref('customers.phone')),
+          row('users.email', '=', row.ref('customers.email')),
+        ]),
+      ),
+    )
+    .innerJoin('memberships', (join) =>
+      join
+        .onRef('memberships.userId', '=', 'users.id')
+        .onRef('memberships.businessId', '=', 'customers.businessId'),
+    )
+    .select(['customers.id', 'users.id as userId'])
+    .where('customers.businessId', '=', business.id)
+    .where('customers.userId', 'is', null)
+    .where('linkBlocked', '=', 0)
+    .where('memberships.status', '=', 'active')
+    .where('memberships.role', '=', 'customer')
+    .where(userId ? 'users.id' : 'customers.id', '=', userId ?? customerId)
+    .execute();
+  for (const match of matches) {
+    await db
+      .updateTable('customers')
+      .set({ userId: match.userId })
+      .where('businessId', '=', business.id)
+      .where('id', '=', match.id)
+      .execute();
+  }
+}
+
+/** The record that staff mean by `{id}` or by a phone number, if there is one. */
+export async function findNamedCustomer(scope, { id, phone }) {
+  if (id) {
+    const known = await findCustomer(scope, id);
+    if (!known) throw new Refusal('not_found', { status: 404, field: 'customer' });
+    return known;
+  }
+  // Someone's own record is never matched by a typed number, so that a mistyped one can be unlinked.
+  const samePhone = await recordsOf(scope).where('phone', '=', phone).execute();
+  return samePhone.find((record) => record.id !== record.userId);
+}
+
+/** The record for a phone booking: the one known, or a new one. */
+export async function namedCustomerRecord(work, given) {
+  const known = await findNamedCustomer(work, given);
+  if (known) return known;
+  const { id } = await insertCustomer(work, { ...given, id: randomUUID(), userId: null });
+  await linkCustomerRecords(work, { customerId: id });
+  return findCustomer(work, id);
+}
+
+/** An exemption belongs to the person, whichever of their records it is on. */
+export async function isTaxExempt(scope, customer) {
+  if (!customer?.userId || customer.taxExempt) return Boolean(customer?.taxExempt);
+  const exempt = recordsOf(scope).where('userId', '=', customer.userId).where('taxExempt', '=', 1);
+  return Boolean(await exempt.executeTakeFirst());
+}

@@ -1,0 +1,16 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+// Counts and sums would come back as text. Ours are cents and rows, far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function postgresDialect(connectionString, log) {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // With no listener, a dropped connection would end the process. The query that needed it fails by itself.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => log.warn(`Database connection lost: ${error.message}`)),
+  );
+  pool.on('error', () => {});
+  return new PostgresDialect({ pool });
+}
