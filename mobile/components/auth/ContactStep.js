@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { codeRequest } from '#domain/schemas/auth.js';
+import { useForm } from '../../hooks';
+import { useGetConfigQuery, useSendCodeMutation } from '../../store/endpoints/session';
+import { languageChosen } from '../../store/slices/preferences';
+import { Screen } from '../common';
+import { Button, Field, Notice, Section, Segmented } from '../ui';
+import { DemoPeople } from './DemoPeople';
+import { Hero } from './Hero';
+
+export function ContactStep({ initial, onSent }) {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const { data: config } = useGetConfigQuery();
+  const expired = useSelector((state) => state.session.expired);
+  const invited = useSelector((state) => state.session.nextPath?.startsWith('join/'));
+  const [sendCode] = useSendCodeMutation();
+  const [wanted, setWanted] = useState(initial && !initial.includes('@') ? 'phone' : 'email');
+
+  const methods = config?.signInMethods ?? [wanted];
+  const method = methods.includes(wanted) ? wanted : methods[0];
+  const form = useForm({
+    schema: codeRequest,
+    initial: { contact: initial },
+    onSubmit: async (body) => {
+      await sendCode(body).unwrap();
+      onSent(body.contact);
+    },
+  });
+
+  return (
+    <Screen header={<Hero title={t('common.appName')} message={t('auth.tagline')} />}>
+      {expired && <Notice tone="warning" message={t('auth.expired')} />}
+      {config?.demo && <DemoPeople people={config.demo} />}
+      <Section title={t('auth.signIn')} hint={t(invited ? 'auth.invitedHint' : 'auth.signInHint')}>
+        {methods.length > 1 && (
+          <Segmented
+            label={t('auth.method')}
+            options={methods.map((value) => ({ value, label: t(`auth.methods.${value}`) }))}
+            value={method}
+            onChange={setWanted}
+          />
+        )}
+      </Section>
+      <Field
+        label={t(`auth.contact.${method}`)}
+        kind={method}
+        icon={method === 'email' ? 'mail' : 'smartphone'}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+        {...form.field('contact')}
+      />
+      <Notice tone="danger" message={form.error} />
+      <Button title={t('auth.sendCode')} busy={form.busy} onPress={form.submit} />
+      <Button
+        variant="ghost"
+        size="small"
+        icon="globe"
+        title={t('auth.otherLanguage')}
+        onPress={() => dispatch(languageChosen(i18n.language === 'en' ? 'es' : 'en'))}
+      />
+    </Screen>
+  );
+}

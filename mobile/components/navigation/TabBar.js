@@ -1,0 +1,146 @@
+import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSpring } from '../../hooks';
+import { makeStyles, size, space, useTheme } from '../../styles';
+import { Badge, Icon, Text, Touchable } from '../ui';
+
+const RAISED_SIZE = 56;
+const RAISED_BY = 22;
+const INDICATOR_WIDTH = 48;
+const WIDEST_TAB = 120;
+
+function useGapBelow() {
+  return Math.max(useSafeAreaInsets().bottom - space.xs, space.sm);
+}
+
+/** How much of the bottom of the screen the bar covers. */
+export const useTabBarInset = () => useGapBelow() + size.tabBar;
+
+/**
+ * The floating tab bar.
+ * @param tabs `{name, icon, raised?, useBadge?}`; a raised one is an action that opens over the tabs
+ */
+export function TabBar({ tabs, current, onSelect }) {
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const bottom = useGapBelow();
+  const [width, setWidth] = useState(0);
+  const tabWidth = width / tabs.length;
+  const position = tabs.findIndex((tab) => tab.name === current);
+
+  return (
+    <View style={[styles.dock, { paddingBottom: bottom }]}>
+      <View style={[styles.bar, { maxWidth: Math.min(size.readable, tabs.length * WIDEST_TAB) }]}>
+        <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={styles.glass}>
+          <View style={styles.tint} />
+        </BlurView>
+        <View
+          role="tablist"
+          style={styles.tabs}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        >
+          {width > 0 && <Indicator left={(position + 0.5) * tabWidth - INDICATOR_WIDTH / 2} />}
+          {tabs.map((tab) => (
+            <Tab key={tab.name} {...tab} selected={tab.name === current} onPress={() => onSelect(tab)} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Indicator({ left }) {
+  const styles = useStyles();
+  return <Animated.View style={[styles.indicator, { transform: [{ translateX: useSpring(left) }] }]} />;
+}
+
+const useNoBadge = () => 0;
+
+function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
+  const { t } = useTranslation();
+  const { gradient } = useTheme();
+  const styles = useStyles();
+  const count = useBadge();
+  const label = t(`common.tabs.${name}`);
+  const ink = selected || raised ? 'primary' : 'quiet';
+  return (
+    <Touchable
+      role="tab"
+      haptic="select"
+      aria-selected={selected}
+      aria-label={count ? t('common.tabWithBadge', { label, count }) : label}
+      onPress={onPress}
+      style={[styles.tab, raised && styles.raisedTab]}
+    >
+      {raised ? (
+        <LinearGradient
+          colors={gradient}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1.6, y: 1.6 }}
+          style={styles.raised}
+        >
+          <Icon name={icon} size={26} color="onHeader" />
+        </LinearGradient>
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={icon} size={21} color={ink} />
+          <Badge count={count} style={styles.badge} />
+        </View>
+      )}
+      <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, shadow }) => ({
+  dock: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'center',
+    paddingTop: RAISED_BY,
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: { width: '100%', height: size.tabBar, borderRadius: radius.xl, boxShadow: shadow.floating },
+  glass: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  tint: { flex: 1, backgroundColor: colors.glass },
+  tabs: { flex: 1, flexDirection: 'row', marginHorizontal: space.xs },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: space.sm },
+  raisedTab: { marginTop: -RAISED_BY },
+  icon: { width: INDICATOR_WIDTH, height: 30, alignItems: 'center', justifyContent: 'center' },
+  badge: { right: 2 },
+  label: { fontSize: 11, letterSpacing: -0.2, flexShrink: 0 },
+  indicator: {
+    position: 'absolute',
+    top: space.sm,
+    left: 0,
+    width: INDICATOR_WIDTH,
+    height: 30,
+    borderRadius: radius.round,
+    backgroundColor: colors.primarySoft,
+  },
+  raised: {
+    width: RAISED_SIZE,
+    height: RAISED_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    boxShadow: shadow.floating,
+  },
+}));

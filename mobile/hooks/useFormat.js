@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatsFor } from '../utils/format';
+
+/** Formatters for money, phones, days and times in the current language. */
+export function useFormat() {
+  const { language } = useTranslation().i18n;
+  return useMemo(() => formatsFor(language), [language]);
+}

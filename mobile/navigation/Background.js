@@ -1,0 +1,10 @@
+import { useAccountSync } from '../hooks/useAccountSync';
+
+/**
+ * Work that goes on behind every screen while someone is signed in. It starts afresh for each person and
+ * business, and can use `useNavigation`.
+ */
+export function Background() {
+  useAccountSync();
+  return null;
+}

@@ -1,0 +1,86 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useSession } from '../hooks';
+import { nextPathSet, selectScope } from '../store/slices/session';
+import { useTheme } from '../styles';
+import { audienceOf } from './audiences';
+import { Background } from './Background';
+import { linkingFor } from './links';
+import { screensFor } from './routes';
+import { guardScreen, Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+/** Builds the screens anew for each person, business and role, so that nothing of the last one lingers. */
+export function RootNavigator() {
+  return <Navigator key={useSelector(selectScope)} audience={audienceOf(useSession())} />;
+}
+
+function Navigator({ audience }) {
+  const { t } = useTranslation();
+  const navigation = useNavigationContainerRef();
+  const [screens] = useState(() => screensFor(audience));
+  const [linking] = useState(() => linkingFor(screens));
+  const initialState = useNextPath({ navigation, linking, audience }) ?? linking.getStateFromPath('/');
+
+  // Lets a stacked screen go to a tab by its name alone.
+  function openTab({ payload }) {
+    if (!screens.tabs.some(({ name }) => name === payload?.name)) return;
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: payload.name, params: payload.params }));
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={initialState}
+      onUnhandledAction={openTab}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+        {screens.tabs.length > 0 && <Stack.Screen name="Tabs">{() => <Tabs {...screens} />}</Stack.Screen>}
+        {screens.stack.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+      {audience !== 'visitor' && <Background />}
+    </NavigationContainer>
+  );
+}
+
+/**
+ * Opens the session's `nextPath`, and returns the state that it gave at the start, if any. A link that needs
+ * signing in is left waiting.
+ */
+function useNextPath({ navigation, linking, audience }) {
+  const dispatch = useDispatch();
+  const path = useSelector((state) => state.session.nextPath);
+  const state = useMemo(() => (path ? linking.getStateFromPath(path) : undefined), [linking, path]);
+  const [initialState] = useState(state);
+
+  useEffect(() => {
+    if (!path || (!state && audience === 'visitor')) return;
+    if (state && state !== initialState) navigation.resetRoot(state);
+    dispatch(nextPathSet(null));
+  }, [audience, dispatch, initialState, linking, navigation, path, state]);
+
+  return initialState;
+}
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.page } };
+  }, [dark, colors]);
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { firstName } from '#domain/text.js';
+import { Hero } from '../../components/auth/Hero';
+import { JoinSheet } from '../../components/auth/JoinSheet';
+import { Screen } from '../../components/common';
+import { Button, Card, MenuRow, Stack } from '../../components/ui';
+import { useSession } from '../../hooks';
+import { signOut } from '../../store/endpoints/session';
+
+const CHOICES = [
+  { role: 'owner', icon: 'briefcase', tone: 'success' },
+  { role: 'driver', icon: 'truck', tone: 'info' },
+  { role: 'customer', icon: 'dumpster', tone: 'warning' },
+];
+
+export default function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { user, business } = useSession();
+  const [joiningAs, setJoiningAs] = useState(null);
+  const choose = (role) => (role === 'owner' ? navigation.navigate('BusinessSetup') : setJoiningAs(role));
+
+  const greeting = t('auth.welcome.title', { name: firstName(user.name) });
+  const heading = business
+    ? { title: t('auth.welcome.another') }
+    : { header: <Hero title={greeting} message={t('auth.welcome.question')} /> };
+
+  return (
+    <Screen {...heading}>
+      <Stack>
+        {CHOICES.map(({ role, ...look }) => (
+          <Card key={role} flush>
+            <MenuRow
+              {...look}
+              title={t(`auth.welcome.${role}.title`)}
+              subtitle={t(`auth.welcome.${role}.hint`)}
+              onPress={() => choose(role)}
+              style={{ minHeight: 88 }}
+            />
+          </Card>
+        ))}
+      </Stack>
+      {!business && <Button variant="ghost" title={t('auth.signOut')} onPress={() => dispatch(signOut())} />}
+      {joiningAs && <JoinSheet as={joiningAs} onClose={() => setJoiningAs(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistReducer } from 'redux-persist';
+import { api } from './api';
+import { connectivityReducer } from './slices/connectivity';
+import { preferencesReducer } from './slices/preferences';
+import { sessionReducer } from './slices/session';
+
+/**
+ * Keeps a slice across restarts. `options` are redux-persist's: whitelist, blacklist, version, migrate.
+ * There is no timeout, because giving up on a slow read would overwrite what was saved.
+ */
+const persisted = (key, reducer, options) =>
+  persistReducer({ key, storage: AsyncStorage, timeout: 0, ...options }, reducer);
+
+export const createReducers = () => ({
+  [api.reducerPath]: api.reducer,
+  connectivity: connectivityReducer,
+  preferences: persisted('preferences', preferencesReducer),
+  // The token is kept apart, in the secure store.
+  session: persisted('session', sessionReducer, { blacklist: ['token', 'expired'] }),
+});

@@ -1,0 +1,73 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { isStaff } from '#domain/roles.js';
+
+const initialState = {
+  token: null,
+  user: null,
+  memberships: [],
+  businessId: null,
+  /** Where to go once signed in, or once in another business: the path of a link. */
+  nextPath: null,
+  expired: false,
+};
+
+function takeAccount(state, { user, memberships }, wantedId = state.businessId) {
+  state.user = user;
+  state.memberships = memberships;
+  const current = memberships.find(({ business }) => business.id === wantedId) ?? memberships[0];
+  state.businessId = current?.business.id ?? null;
+}
+
+const slice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    tokenRestored(state, { payload: token }) {
+      // iOS keeps the keychain when an app is deleted, so a token can outlive its account details.
+      if (token && state.user) state.token = token;
+      else return { ...initialState, nextPath: state.nextPath };
+    },
+    signedIn(state, { payload }) {
+      state.token = payload.token;
+      state.expired = false;
+      takeAccount(state, payload);
+    },
+    accountLoaded(state, { payload }) {
+      if (payload.user.id === state.user?.id) takeAccount(state, payload);
+    },
+    /** Makes `{business, role}` the current membership, and opens `path` in it. */
+    businessEntered(state, { payload: { business, role, path = null } }) {
+      const others = state.memberships.filter((membership) => membership.business.id !== business.id);
+      takeAccount(state, { user: state.user, memberships: [...others, { business, role }] }, business.id);
+      state.nextPath = path;
+    },
+    nextPathSet(state, { payload: path }) {
+      state.nextPath = path;
+    },
+    signedOut: (_state, { payload }) => ({ ...initialState, expired: Boolean(payload?.expired) }),
+  },
+});
+
+export const sessionReducer = slice.reducer;
+export const { accountLoaded, businessEntered, nextPathSet, signedIn, signedOut, tokenRestored } =
+  slice.actions;
+
+export const selectSession = createSelector(
+  [
+    (state) => state.session.token,
+    (state) => state.session.user,
+    (state) => state.session.memberships,
+    (state) => state.session.businessId,
+  ],
+  (token, user, memberships, businessId) => {
+    const { business = null, role = null } =
+      memberships.find((each) => each.business.id === businessId) ?? {};
+    return { token, user, memberships, businessId, business, role, isStaff: isStaff(role) };
+  },
+);
+
+/** Changes whenever what was loaded no longer belongs to the person on screen. */
+export function selectScope(state) {
+  const { token, user, businessId, role } = selectSession(state);
+  return token ? `${user.id}/${businessId}/${role}` : 'signed-out';
+}
