@@ -91,7 +91,7 @@ export async function up(db) {
   await createIndex(db, 'jobs', 'driver', ['businessId', 'driverId', 'state', 'number']);
   await createIndex(db, 'jobs', 'zone', ['businessId', 'zoneId', 'state', 'number']);
   await createIndex(db, 'jobs', 'booked', ['businessId', 'bookedDate', 'number']);
-  await createIndex(db, 'jobs', 'picked_up', ['businessId', 'pickedUpDate']);
+  await createIndex(db, 'jobs', 'picked_up', ['businessId', 'pickedUpDate', 'deliveredDate']);
   await createIndex(db, 'jobs', 'swap', ['swapOfId'], { where: sql`"swapOfId" is not null` });
   await createIndex(db, 'jobs', 'holding', ['businessId', 'sizeId'], {
     where: sql`("state" = 'open' or "stranded" = 1)`,
