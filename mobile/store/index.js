@@ -29,10 +29,13 @@ export async function openStore() {
     new Promise((done) => persistStore(store, null, done)),
   ]);
   store.dispatch(tokenRestored(token));
-  setLanguage(store.getState().preferences.language);
+  const applyLanguage = () => setLanguage(store.getState().preferences.language);
+  applyLanguage();
 
   const stopWatching = watchNetwork((connected) => store.dispatch(connectionChanged(connected)));
   const foreground = AppState.addEventListener('change', (state) => {
+    // Android keeps an app running while its user changes the phone's language.
+    applyLanguage();
     store.dispatch(state === 'active' ? api.internalActions.onFocus() : api.internalActions.onFocusLost());
   });
 

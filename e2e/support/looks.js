@@ -1,0 +1,61 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+
+const LARGE = { width: 390, height: 844 };
+const SMALL = { width: 360, height: 640 };
+const GAP = 16;
+const SETTLE_MS = 350;
+
+// The last one is how tests run, so it also puts the page back.
+const LOOKS = [
+  { size: SMALL, colorScheme: 'light', language: 'es-US' },
+  { size: SMALL, colorScheme: 'dark', language: 'en-US' },
+  { size: SMALL, colorScheme: 'light', language: 'en-US' },
+  { size: LARGE, colorScheme: 'dark', language: 'en-US' },
+  { size: LARGE, colorScheme: 'light', language: 'en-US' },
+];
+
+async function wear(page, { size, colorScheme, language }) {
+  await page.setViewportSize(size);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((wanted) => {
+    if (navigator.languages[0] === wanted) return;
+    Object.defineProperty(navigator, 'languages', { value: [wanted], configurable: true });
+    // The app reads the phone's language whenever it comes to the front.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, language);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+/** With SHOTS_DIR set, saves `<name>.png` there: the screen in both sizes and themes, and in Spanish. */
+export async function shoot(page, name) {
+  const dir = process.env.SHOTS_DIR;
+  if (!dir) return;
+  const shots = [];
+  for (const look of LOOKS) {
+    await wear(page, look);
+    shots.unshift({ input: await page.screenshot(), width: look.size.width });
+  }
+  let width = GAP;
+  const tiles = shots.map(({ input, width: own }) => {
+    const left = width;
+    width += own + GAP;
+    return { input, left, top: GAP };
+  });
+  await mkdir(dir, { recursive: true });
+  await sharp({ create: { width, height: LARGE.height + 2 * GAP, channels: 3, background: '#888' } })
+    .composite(tiles)
+    .toFile(path.join(dir, `${name}.png`));
+}
+
+/** Fails on anything that axe finds serious or critical. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect(serious).toEqual([]);
+}
