@@ -10,6 +10,7 @@ const UNCOMPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
