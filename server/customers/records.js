@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '#domain/refusal.js';
 import { searchableText } from '#domain/text.js';
 
-const recordsOf = ({ db, business }) =>
+export const recordsOf = ({ db, business }) =>
   db.selectFrom('customers').selectAll().where('businessId', '=', business.id);
 
 export const customerSearchText = ({ name, phone, email }) => searchableText(name, phone, email);
