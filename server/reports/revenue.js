@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 
 // Revenue is payments less refunds, without tax, on the day the money moved. Every report reads it from here.
-export const signedNet = sql`(case when "payments"."kind" = 'refund' then -1 else 1 end)
-  * ("payments"."amountCents" - "payments"."taxCents")`;
+const sign = sql`(case when "payments"."kind" = 'refund' then -1 else 1 end)`;
+export const signedNet = sql`${sign} * ("payments"."amountCents" - "payments"."taxCents")`;
+export const signedTax = sql`${sign} * "payments"."taxCents"`;
 
 export const paymentsMoved = ({ db, business }, from, to) =>
   db

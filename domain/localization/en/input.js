@@ -12,6 +12,7 @@ export default {
   date_invalid: 'Enter a real date, like 2027-03-08.',
   range_backwards: "The end can't be before the start.",
   range_too_many_days: 'A range can cover at most {{max, thousands}} days.',
+  range_too_many_years: 'A report can cover at most {{max}} years. Choose a shorter range.',
   rate_decimals: 'A tax rate can have at most four decimals.',
   amount_negative: "An amount can't be negative.",
   amount_comma: '“{{typed}}” could be read two ways. Use a point for cents, like 12.50.',

@@ -12,6 +12,7 @@ export default {
   date_invalid: 'Escribe una fecha real, como 2027-03-08.',
   range_backwards: 'El final no puede ser antes del inicio.',
   range_too_many_days: 'Un periodo puede abarcar como máximo {{max, thousands}} días.',
+  range_too_many_years: 'Un informe puede abarcar como máximo {{max}} años. Elige un periodo más corto.',
   rate_decimals: 'Una tasa de impuesto puede tener como máximo cuatro decimales.',
   amount_negative: 'El importe no puede ser negativo.',
   amount_comma: '“{{typed}}” se puede leer de dos maneras. Usa un punto para los centavos, como 12.50.',

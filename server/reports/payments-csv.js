@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import { dollars } from './csv.js';
+import { paymentsMoved, signedNet, signedTax } from './revenue.js';
+
+const ORDER = sql`"paidDate", "payments"."at", "payments"."id"`;
+
+export const paymentsReport = {
+  rowsAfter: (scope, { from, to }, last) =>
+    paymentsMoved(scope, last?.paidDate ?? from, to)
+      .innerJoin('jobs', 'jobs.id', 'payments.jobId')
+      .leftJoin('invoices', 'invoices.id', 'payments.invoiceId')
+      .select(['payments.id', 'payments.at', 'paidDate', 'kind', 'method', 'test', 'customerName'])
+      .select(['jobs.number as jobNumber', 'invoices.number as invoiceNumber'])
+      .select([signedNet.as('netCents'), signedTax.as('taxCents')])
+      .$if(Boolean(last), (query) =>
+        query.where(sql`(${ORDER}) > (${last.paidDate}, ${last.at}, ${last.id})`),
+      )
+      .orderBy(ORDER),
+  columns: {
+    date: (payment) => payment.paidDate,
+    invoice: (payment) => payment.invoiceNumber,
+    job: (payment) => payment.jobNumber,
+    customer: (payment) => payment.customerName,
+    kind: (payment, t) => t(`csv.kinds.${payment.kind}`),
+    method: (payment, t) => t(`csv.methods.${payment.test ? 'test' : payment.method}`),
+    net: (payment) => dollars(payment.netCents),
+    tax: (payment) => dollars(payment.taxCents),
+    total: (payment) => dollars(payment.netCents + payment.taxCents),
+  },
+};
