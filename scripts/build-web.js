@@ -1,10 +1,71 @@
-import { rmSync, renameSync } from 'node:fs';
+// Builds the web app into web/, unless it was already built from these very sources.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { expo, MOBILE, ROOT } from './run.js';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { expo, install, MOBILE, ROOT } from './run.js';
 
-const web = path.join(ROOT, 'web');
-const staging = path.join(MOBILE, 'dist');
+const WEB = path.join(ROOT, 'web');
+const STAGING = path.join(MOBILE, 'dist');
+const STAMP = 'sources.sha256';
+const NOT_SOURCE = /^(node_modules|dist|android|ios|testing|\.expo|.*\.test\.js)$/;
 
-expo(['export', '--platform', 'web', '--output-dir', staging]);
-rmSync(web, { recursive: true, force: true });
-renameSync(staging, web);
+function filesIn(dir) {
+  return readdirSync(dir, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name) || dir.startsWith(STAGING))
+    .flatMap((entry) => {
+      const file = path.join(dir, entry.name);
+      return entry.isDirectory() ? filesIn(file) : [file];
+    });
+}
+
+function hashOfSources() {
+  const hash = createHash('sha256');
+  const files = [...filesIn(MOBILE), ...filesIn(path.join(ROOT, 'domain'))];
+  for (const file of [...files.sort(), path.join(ROOT, 'package-lock.json'), import.meta.filename]) {
+    hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+function rewrite(name, change) {
+  const file = path.join(STAGING, name);
+  writeFileSync(file, change(readFileSync(file, 'utf8')));
+}
+
+/** Expo loads the code that lazy screens share at start. The app fetches it with the first of them instead. */
+function deferSharedCode() {
+  rewrite('index.html', (html) =>
+    html.replace(/<script src="([^"]*__common-[^"]*)" defer><\/script>/, '<meta name="shared-code" content="$1" />'),
+  );
+}
+
+function listFilesForOffline(version) {
+  const files = filesIn(STAGING)
+    .map((file) => path.relative(STAGING, file).replaceAll(path.sep, '/'))
+    .filter((file) => file !== 'service-worker.js');
+  rewrite('service-worker.js', (code) => `const BUILD = ${JSON.stringify({ version, files })};\n${code}`);
+}
+
+function compress() {
+  for (const file of filesIn(STAGING).filter((name) => /\.(js|ttf)$/.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
+
+install();
+const version = hashOfSources();
+const stamp = path.join(WEB, STAMP);
+if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== version) {
+  console.log('Building the web app');
+  expo(['export', '--platform', 'web', '--output-dir', STAGING]);
+  rmSync(path.join(STAGING, 'metadata.json'));
+  deferSharedCode();
+  listFilesForOffline(version);
+  compress();
+  writeFileSync(path.join(STAGING, STAMP), version);
+  rmSync(WEB, { recursive: true, force: true });
+  renameSync(STAGING, WEB);
+}

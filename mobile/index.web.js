@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { keepForOffline, loadSharedCodeLazily } from './services/webApp';
+
+loadSharedCodeLazily();
+registerRootComponent(App);
+keepForOffline();
