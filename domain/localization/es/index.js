@@ -1,5 +1,6 @@
 import input from './input.js';
 import rules from './rules.js';
+import setup from './setup.js';
 import terms from './terms.js';
 
-export default { ...terms, refusal: { ...input, ...rules } };
+export default { ...terms, refusal: { ...input, ...rules, ...setup } };

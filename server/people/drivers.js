@@ -1,0 +1,54 @@
+import { isEnRoute } from '#domain/job-status.js';
+import { CREW } from '#domain/roles.js';
+
+function crewOf({ db, business }) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['userId', 'name', 'phone', 'email', 'role'])
+    .where('businessId', '=', business.id)
+    .where('role', 'in', CREW)
+    .where('status', '=', 'active');
+}
+
+function assignedJobs({ db, business }) {
+  return db
+    .selectFrom('jobs')
+    .select(['id', 'number', 'driverId', 'status', 'nextStopDate', 'swapOfId'])
+    .where('businessId', '=', business.id)
+    .where('state', '=', 'open');
+}
+
+function driverView(person, jobs, { date, today }) {
+  const theirs = jobs.filter(({ driverId }) => driverId === person.userId);
+  const underWay = theirs.find(isEnRoute);
+  const due = theirs.filter(({ nextStopDate }) =>
+    date === today ? nextStopDate <= date : nextStopDate === date,
+  );
+  return {
+    ...person,
+    status: underWay ? 'en_route' : 'idle',
+    jobId: underWay?.id ?? null,
+    jobNumber: underWay?.number ?? null,
+    // A swap's drop and the pickup that it replaces are one stop.
+    stops: due.filter(({ swapOfId }) => !due.some(({ id }) => id === swapOfId)).length,
+    openJobs: theirs.length,
+  };
+}
+
+/** Everyone who can drive, by name, with their count of stops on `date`. Today's include the overdue ones. */
+export async function listDrivers(scope, date = scope.today) {
+  const crew = await crewOf(scope).execute();
+  const jobs = await assignedJobs(scope).execute();
+  return crew
+    .sort((one, other) => one.name.localeCompare(other.name))
+    .map((person) => driverView(person, jobs, { date, today: scope.today }));
+}
+
+/** One item of today's list, or `{userId, removed: true}` for someone who is no longer crew. */
+export async function driverStatus(scope, userId) {
+  const person = await crewOf(scope).where('userId', '=', userId).executeTakeFirst();
+  if (!person) return { userId, removed: true };
+  const jobs = await assignedJobs(scope).where('driverId', '=', userId).execute();
+  return driverView(person, jobs, { date: scope.today, today: scope.today });
+}
