@@ -7,6 +7,7 @@ import { useOnline } from '../../hooks';
 import { makeStyles, space } from '../../styles';
 import { Icon, Row, Text } from '../ui';
 import { FormScrollView, OnKeyboard } from '../ui/Keyboard';
+import { Lockable } from '../ui/ScrollLock';
 import { Header } from './Header';
 import { PageBottomInset, TabBarInset } from './pageInsets';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -75,7 +76,8 @@ function ScrollingPage({ footerHeight, onRefresh, scrollRef, contentStyle, ...re
   const styles = useStyles();
   const paddingBottom = useContext(PageBottomInset);
   return (
-    <FormScrollView
+    <Lockable
+      scroller={FormScrollView}
       ref={scrollRef}
       // Leaves room for the error line under the focused field.
       bottomOffset={footerHeight + 2 * space.xl}

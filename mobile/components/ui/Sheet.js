@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { AboveKeyboard } from './Keyboard';
 import { Row, Stack } from './Layout';
 import { Notice } from './Notice';
+import { Lockable } from './ScrollLock';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
@@ -60,9 +61,13 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
             </Stack>
             <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Lockable
+            scroller={ScrollView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
-          </ScrollView>
+          </Lockable>
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
         </Animated.View>
       </AboveKeyboard>

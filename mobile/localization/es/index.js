@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import booking from './booking.json';
+import calendar from './calendar.json';
 import common from './common.json';
 import dispatch from './dispatch.json';
 import documents from './documents.json';
@@ -7,6 +8,7 @@ import driver from './driver.json';
 import map from './map.json';
 import notifications from './notifications.json';
 import orders from './orders.json';
+import payment from './payment.json';
 import reports from './reports.json';
 import settings from './settings.json';
 import setup from './setup.json';
@@ -14,6 +16,7 @@ import setup from './setup.json';
 export default {
   auth,
   booking,
+  calendar,
   common,
   dispatch,
   documents,
@@ -21,6 +24,7 @@ export default {
   map,
   notifications,
   orders,
+  payment,
   reports,
   settings,
   setup,

@@ -1,0 +1,63 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useFormat } from '../../hooks';
+import { useTheme } from '../../styles';
+import { Button, Sheet, Touchable } from '../ui';
+
+// The picker works in the phone's time zone, so days go in and come out on the phone's clock.
+const localTime = (day, time) => (day ? new Date(`${day}T${time}`) : undefined);
+const dayOf = (date) => format(date, 'yyyy-MM-dd');
+
+/** Makes its children a button that opens the system's date picker. Days are `YYYY-MM-DD`. */
+export function DatePicker({ label, value, min, max, onChange, ...button }) {
+  const { t, i18n } = useTranslation();
+  const formats = useFormat();
+  const { colors, dark } = useTheme();
+  const [shown, setShown] = useState(null);
+  const close = () => setShown(null);
+  function finish(date) {
+    close();
+    onChange(dayOf(date));
+  }
+  const picker = {
+    testID: 'date-picker',
+    mode: 'date',
+    value: shown,
+    minimumDate: localTime(min, '00:00:00'),
+    maximumDate: localTime(max, '23:59:59'),
+  };
+
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={value ? formats.day(value) : undefined}
+        onPress={() => setShown(localTime(value || min || max, '12:00:00') ?? new Date())}
+        {...button}
+      />
+      {shown && Platform.OS === 'android' && (
+        <DateTimePicker {...picker} onValueChange={(_event, date) => finish(date)} onDismiss={close} />
+      )}
+      {shown && Platform.OS === 'ios' && (
+        <Sheet
+          title={label}
+          onClose={close}
+          footer={<Button title={t('common.done')} onPress={() => finish(shown)} />}
+        >
+          <DateTimePicker
+            {...picker}
+            display="inline"
+            locale={i18n.language}
+            accentColor={colors.primary}
+            themeVariant={dark ? 'dark' : 'light'}
+            onValueChange={(_event, date) => setShown(date)}
+            style={{ alignSelf: 'center' }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

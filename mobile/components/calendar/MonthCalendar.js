@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks';
+import { makeStyles } from '../../styles';
+import { Card, IconButton, Row, Text, Touchable } from '../ui';
+import { monthOf, nextMonth, previousMonth, weeksOf } from './months';
+
+/**
+ * One month, with arrows between the months of `first` and `last`. Weeks before `first` are left out.
+ * @param describe gives a day's `{blocked, note, spoken}`: struck out, a few letters under it, and words to read aloud
+ * @param range `{from, to}`, drawn as a band
+ */
+export function MonthCalendar({ month, onMonth, first, last, today, range, describe, onPressDay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const weeks = weeksOf(month).filter((week) => !first || week[6] >= first);
+  const title = format.day(month, 'LLLL yyyy');
+
+  return (
+    <Card flush style={styles.calendar}>
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-left"
+          label={t('calendar.previous')}
+          disabled={Boolean(first) && month <= first}
+          onPress={() => onMonth(previousMonth(month))}
+        />
+        <Text aria-live="polite" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label={t('calendar.next')}
+          disabled={Boolean(last) && month >= monthOf(last)}
+          onPress={() => onMonth(nextMonth(month))}
+        />
+      </Row>
+      <Row aria-hidden gap={0}>
+        {weeksOf(month)[0].map((day) => (
+          <Text
+            key={day}
+            variant="caption"
+            color="quiet"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekday}
+          >
+            {format.day(day, 'EEE')}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week[0]} gap={0}>
+          {week.map((day) =>
+            day < first ? (
+              <View key={day} style={styles.cell} />
+            ) : (
+              <Day key={day} {...{ day, month, today, range }} {...describe(day)} onPress={onPressDay} />
+            ),
+          )}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function Day({ day, month, today, range: { from, to = from } = {}, blocked, note, spoken, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const isEnd = day === from || day === to;
+  const ink = isEnd ? (blocked ? 'onDanger' : 'onPrimary') : blocked ? 'quiet' : 'text';
+  const under =
+    note ?? (day === today ? t('calendar.today') : monthOf(day) !== month && format.day(day, 'MMM'));
+  const Frame = onPress ? Touchable : View;
+  const role = onPress
+    ? { haptic: 'select', onPress: () => onPress(day) }
+    : { accessible: true, role: 'img' };
+
+  return (
+    <Frame aria-label={[format.day(day), spoken].filter(Boolean).join('. ')} style={styles.cell} {...role}>
+      {from < to && from <= day && day <= to && (
+        <View style={[styles.band, day === from && styles.bandStart, day === to && styles.bandEnd]} />
+      )}
+      <View style={[styles.face, isEnd && (blocked ? styles.refused : styles.chosen)]}>
+        <Text
+          variant={blocked ? 'body' : 'strong'}
+          color={ink}
+          maxFontSizeMultiplier={1.2}
+          style={blocked && styles.struck}
+        >
+          {Number(day.slice(8))}
+        </Text>
+        {Boolean(under) && (
+          <Text
+            color={isEnd ? ink : 'quiet'}
+            maxFontSizeMultiplier={1.1}
+            numberOfLines={1}
+            style={styles.note}
+          >
+            {under}
+          </Text>
+        )}
+      </View>
+    </Frame>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  calendar: { gap: 2, padding: space.xs, paddingBottom: space.sm },
+  title: { textTransform: 'capitalize' },
+  weekday: { flex: 1, textTransform: 'capitalize' },
+  cell: { flex: 1, height: size.target, alignItems: 'center' },
+  band: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, backgroundColor: colors.primarySoft },
+  bandStart: { left: '50%' },
+  bandEnd: { right: '50%' },
+  face: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  chosen: { backgroundColor: colors.primary },
+  refused: { backgroundColor: colors.danger },
+  struck: { textDecorationLine: 'line-through' },
+  note: { marginTop: -2, fontSize: 11, lineHeight: 13 },
+}));

@@ -1,0 +1,3 @@
+export { ApproximatePill } from './ApproximatePill';
+export { PinEditor } from './PinEditor';
+export { PinMap } from './PinMap';

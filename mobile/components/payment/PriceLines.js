@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { lineLabel } from '#domain/localization/index.js';
+import { useFormat } from '../../hooks';
+import { Divider, Stack, ValueRow } from '../ui';
+
+/** Each line of a quote or an invoice, then subtotal, tax and total. Put it in a Card. */
+export function PriceLines({ quote, taxRatePct = quote.prices?.taxRatePct, totalLabel }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { lines, subtotalCents, taxCents, totalCents } = quote;
+  return (
+    <Stack gap="sm">
+      {lines.map((line, index) => (
+        <ValueRow key={index} label={line.label ?? lineLabel(t, line)} value={money(line.cents)} />
+      ))}
+      <Divider />
+      {lines.length > 1 && <ValueRow label={t('payment.subtotal')} value={money(subtotalCents)} />}
+      <ValueRow
+        label={taxRatePct ? t('payment.taxAt', { rate: taxRatePct }) : t('payment.tax')}
+        value={money(taxCents)}
+      />
+      <ValueRow strong label={totalLabel ?? t('payment.total')} value={money(totalCents)} />
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+export { CardChooser } from './CardChooser';
+export { PriceLines } from './PriceLines';
+export { useCardChoice } from './useCardChoice';

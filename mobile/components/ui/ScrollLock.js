@@ -1,0 +1,17 @@
+import { createContext, useState } from 'react';
+import { Platform } from 'react-native';
+
+const ignore = () => {};
+
+/** Holds `lock(true | false)`, for a child that is dragged inside a scrolling page or sheet. */
+export const ScrollLock = createContext(ignore);
+
+/** Draws `Scroller` so that its children can hold it still. Only iOS takes a drag away from the responder. */
+export function Lockable({ scroller: Scroller, ...rest }) {
+  const [locked, setLocked] = useState(false);
+  return (
+    <ScrollLock value={Platform.OS === 'ios' ? setLocked : ignore}>
+      <Scroller scrollEnabled={!locked} {...rest} />
+    </ScrollLock>
+  );
+}
