@@ -3,7 +3,8 @@ import { foldText } from './text.js';
 // Five digits after one of these words name a road, a box or a door.
 const NUMBERED = 'box|apt|unit|suite|ste|lot|no|route|rte|highway|hwy|fm|cr|county\\s+r(?:oa)?d';
 const NOT_A_ZIP = new RegExp(`(?:#|\\b(?:${NUMBERED})\\.?)\\s*\\d+`, 'gi');
-const HOUSE_NUMBER = /^\d+(?=[\s,-]*\p{L})/u;
+const HOUSE_NUMBER = /^\d+(?=[\s,-]*\p{L}|\s+\d+\p{L})/u;
+const STREET = /\b\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|dr|drive|ln|lane|blvd|way)\b/giu;
 const ZIP = /(?<![\d-])(\d{5})(?:[\s-]?\d{4})?(?!\d)/g;
 
 /** The ZIP in an address as people type it, or null. A five-digit house number is not one. */
@@ -12,7 +13,10 @@ export function zipOf(address) {
     .normalize('NFKC')
     .replace(NOT_A_ZIP, ' ')
     .replace(/^[\s,]+/, '');
-  const afterNumber = place.replace(HOUSE_NUMBER, '').replace(/(?<=\p{L})-/gu, ' ');
+  const afterNumber = place
+    .replace(HOUSE_NUMBER, '')
+    .replace(STREET, ' ')
+    .replace(/(?<=\p{L})-/gu, ' ');
   return [...afterNumber.matchAll(ZIP)].at(-1)?.[1] ?? null;
 }
 

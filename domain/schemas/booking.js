@@ -14,6 +14,9 @@ export const pinFields = {
   pinSource: z.enum(['dragged', 'device', 'plain_map', 'zip_centre']),
 };
 
+export const savedAddressesQuery = z.object({ customerId: id.optional() });
+export const geocodeRequest = savedAddressesQuery.extend({ address });
+
 export const newCustomer = z.object({ name, phone, email: email.nullish() });
 
 const customer = newCustomer
