@@ -13,6 +13,7 @@ config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
 const UNUSED = [
   /zod\/v4\/locales\/index\.js$/,
   /zod\/v4\/(core|classic)\/(compile|serialize|deserialize|from-json-schema)\.js$/,
+  /zod\/v4\/core\/(to-json-schema|json-schema-processors|json-schema-generator)\.js$/,
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -36,7 +36,10 @@ function rewrite(name, change) {
 /** Expo loads the code that lazy screens share at start. The app fetches it with the first of them instead. */
 function deferSharedCode() {
   rewrite('index.html', (html) =>
-    html.replace(/<script src="([^"]*__common-[^"]*)" defer><\/script>/, '<meta name="shared-code" content="$1" />'),
+    html.replace(
+      /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
+      '<meta name="shared-code" content="$1" />',
+    ),
   );
 }
 
@@ -51,7 +54,10 @@ function compress() {
   for (const file of filesIn(STAGING).filter((name) => /\.(js|ttf)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
   }
 }
 
@@ -60,7 +66,7 @@ const version = hashOfSources();
 const stamp = path.join(WEB, STAMP);
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== version) {
   console.log('Building the web app');
-  expo(['export', '--platform', 'web', '--output-dir', STAGING]);
+  expo(['export', '--platform', 'web', '--output-dir', STAGING], { WEB_BASE_PATH: '/app' });
   rmSync(path.join(STAGING, 'metadata.json'));
   deferSharedCode();
   listFilesForOffline(version);

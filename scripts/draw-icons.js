@@ -5,15 +5,14 @@ import sharp from 'sharp';
 import { MOBILE } from './run.js';
 
 // The app's files are ES modules in a package that Node reads as CommonJS.
-const load = (file) => import(`data:text/javascript,${encodeURIComponent(readFileSync(path.join(MOBILE, file)))}`);
+const load = (file) =>
+  import(`data:text/javascript,${encodeURIComponent(readFileSync(path.join(MOBILE, file)))}`);
 const { LOGO } = await load('styles/logo.js');
 const { colors, gradient } = (await load('styles/theme.js')).themes.light;
 
 const mark = (share) => `
-  <mask id="ribs"><rect width="100" height="100" fill="white"/>
-    <path d="${LOGO.ribs}" stroke="black" stroke-width="3.5" stroke-linecap="round"/></mask>
   <g transform="translate(50 49) scale(${share}) translate(-50 -50)" fill="${colors.onHeader}">
-    <path d="${LOGO.container}" mask="url(#ribs)"/>
+    <path d="${LOGO.container}"/>
     ${LOGO.wheels.map(({ cx, cy, r }) => `<circle cx="${cx}" cy="${cy}" r="${r}"/>`).join('')}
     <path d="${LOGO.pin}" fill="${colors.accent}" fill-rule="evenodd"/>
   </g>`;

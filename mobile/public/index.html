@@ -2,7 +2,10 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="theme-color" content="#047857" />
     <meta name="description" content="Book a dumpster, drive the route or run the whole business." />
     <meta name="mobile-web-app-capable" content="yes" />
@@ -12,11 +15,23 @@
     <link rel="icon" href="/app/favicon.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <style>
-      html, body, #root { height: 100%; }
-      body { margin: 0; overflow: hidden; overscroll-behavior: none; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
       /* The splash screen, until the app draws itself. */
-      #root:empty { background: linear-gradient(135deg, #047857, #455a64); }
+      #root:empty {
+        background: linear-gradient(135deg, #047857, #455a64);
+      }
     </style>
   </head>
   <body>

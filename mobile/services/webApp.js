@@ -13,5 +13,7 @@ export function loadSharedCodeLazily() {
 /** Has the browser store the whole app. Browsers offer this only over HTTPS and on localhost. */
 export function keepForOffline() {
   if (__DEV__) return;
-  window.addEventListener('load', () => navigator.serviceWorker?.register('/app/service-worker.js').catch(console.warn));
+  window.addEventListener('load', () =>
+    navigator.serviceWorker?.register('/app/service-worker.js').catch(console.warn),
+  );
 }

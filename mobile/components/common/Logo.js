@@ -4,11 +4,10 @@ import { LOGO } from '../../styles/logo';
 
 /** The app's mark, a pin over a roll-off container, for use on the header's gradient. */
 export function Logo({ size }) {
-  const { colors, gradient } = useTheme();
+  const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Path d={LOGO.container} fill={colors.onHeader} />
-      <Path d={LOGO.ribs} stroke={gradient[0]} strokeWidth={3.5} strokeLinecap="round" />
       {LOGO.wheels.map((wheel) => (
         <Circle key={wheel.cx} {...wheel} fill={colors.onHeader} />
       ))}

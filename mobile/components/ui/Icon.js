@@ -5,7 +5,7 @@ import { radius, useTheme } from '../../styles';
 
 // What Feather lacks, drawn on its 24-unit grid.
 const OWN_ICONS = {
-  dumpster: 'M1.5 7h21M3 7l1.8 10h14.4L21 7M8.5 10.5v3M12 10.5v3M15.5 10.5v3M7 17v2.5M17 17v2.5',
+  dumpster: 'M1.5 6.5h21V17H5.5zM10 6.5V17M16 6.5V17M8 20h.01M20 20h.01',
   weight: 'M6.5 9h11l3 12h-17zM12 9a3 3 0 1 0 0-6 3 3 0 0 0 0 6z',
 };
 
