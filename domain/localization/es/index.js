@@ -1,6 +1,7 @@
+import driver from './driver.js';
 import input from './input.js';
 import rules from './rules.js';
 import setup from './setup.js';
 import terms from './terms.js';
 
-export default { ...terms, refusal: { ...input, ...rules, ...setup } };
+export default { ...terms, refusal: { ...driver, ...input, ...rules, ...setup } };
