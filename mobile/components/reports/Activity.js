@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks';
+import { STATUS_LOOK } from '../common';
+import { Menu, MenuRow, Section } from '../ui';
+
+export function Activity({ events }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  if (events.length === 0) return null;
+  return (
+    <Section title={t('reports.analytics.activity')}>
+      <Menu>
+        {events.map((event) => (
+          <MenuRow
+            key={event.id}
+            {...STATUS_LOOK[event.toStatus]}
+            title={event.text}
+            subtitle={`#${event.jobNumber} · ${event.customerName}\n${format.dateTime(event.at)}`}
+            onPress={() => navigation.navigate('JobDetail', { id: event.jobId })}
+          />
+        ))}
+      </Menu>
+    </Section>
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { groupThousands } from '#domain/money.js';
+import { useFormat } from '../../hooks';
+import { Card, Row, Text } from '../ui';
+
+const NONE = '–';
+const TILE = { flexGrow: 1, flexBasis: 150, gap: 2 };
+
+export function Figures({ analytics }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { utilisationPct, averageRentalDays } = analytics;
+  const words = (key, params) => t(`reports.analytics.${key}`, params);
+  return (
+    <Row wrap gap="ms" align="stretch">
+      <Figure
+        label={words('revenue')}
+        value={format.money(analytics.revenueCents)}
+        hint={words('revenueHint')}
+      />
+      <Figure label={words('orders')} value={groupThousands(analytics.orders)} hint={words('ordersHint')} />
+      <Figure
+        label={words('utilisation')}
+        value={utilisationPct === null ? NONE : `${utilisationPct}%`}
+        hint={words('utilisationHint', {
+          out: analytics.containerDaysOut,
+          inService: analytics.containerDaysInService,
+        })}
+      />
+      <Figure
+        label={words('averageRental')}
+        value={averageRentalDays === null ? NONE : words('rentalDays', { count: averageRentalDays })}
+        hint={words('rentals', { count: analytics.completedRentals })}
+      />
+    </Row>
+  );
+}
+
+function Figure({ label, value, hint }) {
+  return (
+    <Card accessible role="group" aria-label={`${label}: ${value}. ${hint}`} style={TILE}>
+      <Text variant="label" color="quiet">
+        {label}
+      </Text>
+      <Text variant={value.length > 10 ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="small" color="quiet">
+        {hint}
+      </Text>
+    </Card>
+  );
+}
