@@ -14,7 +14,7 @@ export function Chip({ label, icon, selected, style, ...rest }) {
     <Touchable
       haptic="select"
       aria-label={label}
-      style={[styles.chip, selected && styles.chosenChip, rest.disabled && styles.disabled, style]}
+      style={[styles.chip, selected && styles.chosen, rest.disabled && styles.disabled, style]}
       {...state}
       {...rest}
     >
@@ -41,11 +41,11 @@ export function Segmented({ label, options, value, onChange, style }) {
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosenSegment]}
+            style={[styles.segment, chosen && styles.chosen]}
           >
             <Text
               variant="label"
-              color={chosen ? 'onPrimary' : 'quiet'}
+              color={chosen ? 'primary' : 'quiet'}
               align="center"
               maxFontSizeMultiplier={1.3}
             >
@@ -73,7 +73,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  chosenChip: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   disabled: { opacity: 0.5 },
   track: {
     flexDirection: 'row',
@@ -91,6 +91,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  chosenSegment: { backgroundColor: colors.primary },
 }));
