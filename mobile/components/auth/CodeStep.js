@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeCheck } from '#domain/schemas/auth.js';
-import { useBackButton, useForm, useFormat } from '../../hooks';
+import { useForm, useFormat } from '../../hooks';
 import { toast } from '../../services/toast';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../store/endpoints/session';
 import { Screen } from '../common';
@@ -26,7 +26,6 @@ export function CodeStep({ contact, onVerified, onBack }) {
       await onVerified(verified.current);
     },
   });
-  useBackButton(onBack);
 
   function type(text) {
     const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);

@@ -3,7 +3,7 @@ import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../hooks';
+import { useBackButton, useOnline } from '../../hooks';
 import { makeStyles, space } from '../../styles';
 import { Icon, Row, Text } from '../ui';
 import { FormScrollView, OnKeyboard } from '../ui/Keyboard';
@@ -16,7 +16,7 @@ import { usePullToRefresh } from './usePullToRefresh';
  * The frame of every screen: gradient header, overlapping page and fixed footer.
  * @param header more content on the gradient, under the title
  * @param right buttons at the end of the title's line
- * @param onBack replaces the back button's action; null hides the button
+ * @param onBack replaces the action of the back button, Android's too; null hides the button
  * @param scroll false gives children the bare page, for a List or a map
  * @param footer the main action, kept above the keyboard and the tab bar
  */
@@ -36,6 +36,7 @@ export function Screen({
   const tabBarInset = useContext(TabBarInset);
   const safeBottom = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  useBackButton(onBack);
 
   const covered = tabBarInset || safeBottom;
   const bottomInset = space.xl + (footer ? 0 : covered);
