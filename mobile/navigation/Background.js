@@ -1,4 +1,6 @@
 import { useAccountSync } from '../hooks/useAccountSync';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePushToken } from '../hooks/usePushToken';
 
 /**
  * Work that goes on behind every screen while someone is signed in. It starts afresh for each person and
@@ -6,5 +8,7 @@ import { useAccountSync } from '../hooks/useAccountSync';
  */
 export function Background() {
   useAccountSync();
+  useLiveUpdates();
+  usePushToken();
   return null;
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { tokenStore } from '../services/tokenStore';
+import { FakeSocket } from './FakeSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -31,6 +32,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+globalThis.WebSocket = FakeSocket;
 AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -12,6 +12,7 @@ import payment from './payment.json';
 import reports from './reports.json';
 import settings from './settings.json';
 import setup from './setup.json';
+import sheets from './sheets.json';
 
 export default {
   auth,
@@ -28,4 +29,5 @@ export default {
   reports,
   settings,
   setup,
+  sheets,
 };

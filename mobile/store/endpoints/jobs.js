@@ -69,7 +69,7 @@ export const {
 } = jobsApi;
 
 /** Puts a Job from a reply or the socket wherever it shows, unless a newer version is there already. */
-export const receiveJob = (job) => (dispatch, getState) => {
+export const storeJob = (job) => (dispatch, getState) => {
   const cached = jobsApi.endpoints.getJob.select(job.id)(getState()).data;
   if (cached?.version > job.version) return;
   dispatch(jobsApi.util.upsertQueryEntries([{ endpointName: 'getJob', arg: job.id, value: job }]));
@@ -78,6 +78,11 @@ export const receiveJob = (job) => (dispatch, getState) => {
     dispatch(jobsApi.util.updateQueryData('listJobs', filters, (list) => replaceInPages(list.pages, job)));
   }
   dispatch(jobSeen(job));
+};
+
+/** Stores a Job, and reloads what is worked out from jobs. */
+export const receiveJob = (job) => (dispatch) => {
+  dispatch(storeJob(job));
   dispatch(api.util.invalidateTags(JOB_DEPENDENTS));
 };
 

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { canDo } from '#domain/job-actions.js';
+import { movesFor } from '#domain/job-status.js';
+import { useFormat } from '../../hooks';
+import { Menu, MenuRow } from '../ui';
+
+const CHANGES = [
+  { action: 'swap', icon: 'repeat' },
+  { action: 'extend', icon: 'calendar' },
+  { action: 'pickup-request', icon: 'truck' },
+];
+
+/** The changes that the customer may make now. Each opens the sheet of its name. */
+export function OrderChanges({ job, onSheet }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const changes = CHANGES.filter(({ action }) => canDo(job, 'customer', action) && !job.payBy);
+  const canCancel = movesFor(job, 'customer').length > 0;
+  if (changes.length === 0 && !canCancel) return null;
+
+  function cancelTerms() {
+    if (job.status === 'requested' || job.prices.lateCancelFeeCents === 0) return t('orders.cancelFree');
+    return t('orders.cancelTerms', {
+      at: format.dateTime(job.freeCancelUntil),
+      cents: job.prices.lateCancelFeeCents,
+    });
+  }
+
+  return (
+    <Menu>
+      {changes.map(({ action, icon }) => (
+        <MenuRow
+          key={action}
+          icon={icon}
+          title={t(`orders.change.${action}.title`)}
+          subtitle={t(`orders.change.${action}.hint`)}
+          aria-label={t(`orders.change.${action}.title`)}
+          onPress={() => onSheet(action)}
+        />
+      ))}
+      {canCancel && (
+        <MenuRow
+          icon="x-circle"
+          tone="danger"
+          title={t('orders.cancel')}
+          subtitle={cancelTerms()}
+          onPress={() => onSheet('cancel')}
+        />
+      )}
+    </Menu>
+  );
+}

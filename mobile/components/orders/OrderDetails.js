@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { poundsToTons } from '#domain/weight.js';
+import { useFormat } from '../../hooks';
+import { PinMap } from '../map';
+import { PriceLines } from '../payment';
+import { Card, Divider, MenuRow, Pill, Section, Stack, Text, ValueRow } from '../ui';
+
+export function OrderPlace({ job }) {
+  const { t } = useTranslation();
+  const { includedPounds, overagePerTonCents } = job.prices;
+  const allowance = t('orders.allowance', { pounds: includedPounds, cents: overagePerTonCents });
+  return (
+    <Section title={t('orders.details')}>
+      <Card flush>
+        <PinMap pin={job} height={140} />
+        <MenuRow icon="map-pin" title={job.address} subtitle={job.instructions} />
+        <Divider />
+        <MenuRow icon="dumpster" title={`${job.sizeLabel} · ${job.wasteTypeName}`} subtitle={allowance} />
+        {job.pounds > 0 && (
+          <>
+            <Divider />
+            <MenuRow icon="weight" title={t('orders.weighed', { count: poundsToTons(job.pounds) })} />
+          </>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function OrderPrice({ job }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { quote, totalCents, paidCents, balanceCents, card } = job;
+  const changeCents = totalCents - quote.totalCents;
+  return (
+    <Section title={t('orders.price')}>
+      <Card>
+        <PriceLines
+          quote={quote}
+          taxRatePct={job.prices.taxRatePct}
+          totalLabel={changeCents ? t('orders.asBooked') : undefined}
+        />
+        {changeCents !== 0 && (
+          <ValueRow
+            label={t(changeCents > 0 ? 'orders.extras' : 'orders.credits')}
+            value={money(changeCents)}
+          />
+        )}
+        <Divider />
+        <ValueRow
+          label={t(`paymentState.${job.paymentState}`)}
+          value={card ? t('payment.savedCard', card) : ''}
+        />
+        {paidCents > 0 && <ValueRow label={t('orders.paid')} value={money(paidCents)} />}
+        {balanceCents > 0 && (
+          <ValueRow label={t('sheets.money.owed')} value={money(balanceCents)} color="warning" />
+        )}
+        {job.payments.some(({ test }) => test) && (
+          <Pill tone="warning" icon="info" label={t('payment.test')} />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+/** The terms as they stood when the customer agreed to them. */
+export function AgreedTerms({ terms: { text, bannedItems, agreedAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('orders.terms')} hint={t('orders.agreedAt', { at: format.dateTime(agreedAt) })}>
+      <Card>
+        {Boolean(text) && <Text variant="small">{text}</Text>}
+        {Boolean(bannedItems) && (
+          <Stack gap={2}>
+            <Text variant="label">{t('orders.banned')}</Text>
+            <Text variant="small">{bannedItems}</Text>
+          </Stack>
+        )}
+      </Card>
+    </Section>
+  );
+}

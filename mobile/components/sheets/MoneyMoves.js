@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat, useSession } from '../../hooks';
+import { Card, Divider, Icon, Row, Text, ValueRow } from '../ui';
+
+const MOVES = ['chargeCents', 'holdCents', 'refundCents', 'releaseCents'];
+
+/** What an action would charge, refund, hold or release, and what would then be owed. */
+export function MoneyMoves({ preview }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { isStaff } = useSession();
+  const { lines = [], balanceCents } = preview;
+  const moves = MOVES.filter((move) => preview[move] > 0);
+
+  return (
+    <Card aria-live="polite">
+      {lines.map(({ label, cents }, index) => (
+        <ValueRow key={index} label={label} value={money(cents)} />
+      ))}
+      {lines.length > 0 && <Divider />}
+      {moves.map((move) => (
+        <ValueRow key={move} strong label={t(`sheets.money.${move}`)} value={money(preview[move])} />
+      ))}
+      {moves.length === 0 && (
+        <Row>
+          <Icon name="check-circle" size={18} color="primary" />
+          <Text>{t('sheets.money.nothing')}</Text>
+        </Row>
+      )}
+      {balanceCents > 0 && <ValueRow label={t('sheets.money.owed')} value={money(balanceCents)} />}
+      {balanceCents < 0 && (
+        <ValueRow
+          label={t(isStaff ? 'sheets.money.toHandBack' : 'sheets.money.owedToYou')}
+          value={money(-balanceCents)}
+        />
+      )}
+    </Card>
+  );
+}
