@@ -54,8 +54,10 @@ export function pickupRefusal({ dropDate, pickupDate }, calendar) {
     const params = { days, date: addDays(dropDate, days) };
     return new Refusal('rental_too_long', { field, params, details: { waivable: !waived } });
   }
+  // A drop and a pickup on one day are two stops.
+  const fullDays = [...calendar.fullDays, ...((pickupDate === dropDate && calendar.lastStopDays) || [])];
   return (
-    stopRefusal(pickupDate, field, calendar) ??
+    stopRefusal(pickupDate, field, { ...calendar, fullDays }) ??
     shortageRefusal(dropDate < today ? today : dropDate, pickupDate, field, calendar)
   );
 }
@@ -86,7 +88,12 @@ export function nearestPickups({ dropDate, pickupDate, after = '' }, calendar, c
 }
 
 /** The rentals nearest to the one asked for that work, of the same length or up to three days off it. */
-export function nearestDates({ dropDate, pickupDate }, calendar, count = 3) {
+export function nearestDates(
+  { dropDate, pickupDate },
+  calendar,
+  count = 3,
+  refusalOf = (dates) => pickupRefusal(dates, calendar),
+) {
   const { firstDropDate, lastDropDate, rules } = calendar;
   const length = Math.max(0, Math.min(daysBetween(dropDate, pickupDate), rules.maxRentalDays));
   const wanted = dropDate < firstDropDate ? firstDropDate : dropDate > lastDropDate ? lastDropDate : dropDate;
@@ -95,6 +102,6 @@ export function nearestDates({ dropDate, pickupDate }, calendar, count = 3) {
     if (dropRefusal(drop, calendar)) return null;
     return [0, 1, -1, 2, -2, 3, -3]
       .map((slack) => ({ dropDate: drop, pickupDate: addDays(drop, length + slack) }))
-      .find((dates) => !pickupRefusal(dates, calendar));
+      .find((dates) => !refusalOf(dates));
   }, count).sort(byDates);
 }

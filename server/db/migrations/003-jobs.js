@@ -20,6 +20,7 @@ export async function up(db) {
     last4: 'text',
     expMonth: 'int',
     expYear: 'int',
+    test: 'int = 0',
     createdAt: 'text',
   });
   await createIndex(db, 'cards', 'owner', ['enteredBy', 'businessId']);
@@ -114,7 +115,14 @@ export async function up(db) {
   await createIndex(db, 'jobEvents', 'job', ['jobId', 'position'], { unique: true });
   await createIndex(db, 'jobEvents', 'recent', ['businessId', 'at']);
 
-  await createTable(db, 'alerts', { ...ofJob, kind: 'text', note: 'text?', at: 'text', resolvedAt: 'text?' });
+  await createTable(db, 'alerts', {
+    ...ofJob,
+    kind: 'text',
+    reason: 'text?',
+    note: 'text?',
+    at: 'text',
+    resolvedAt: 'text?',
+  });
   await createIndex(db, 'alerts', 'job', ['jobId']);
   await createIndex(db, 'alerts', 'open', ['businessId'], { where: sql`"resolvedAt" is null` });
 

@@ -1,0 +1,133 @@
+// Changes to what was booked. Each is checked like a booking, then quoted again at the job's own prices.
+import {
+  datesRefusal,
+  nearestDates,
+  nearestPickups,
+  pickupRefusal,
+  stopRefusal,
+} from '#domain/booking-dates.js';
+import { freeCancelUntil } from '#domain/business-time.js';
+import { addDays, later } from '#domain/dates.js';
+import { isOut } from '#domain/job-status.js';
+import { conflict, Refusal } from '#domain/refusal.js';
+import { requote } from '../billing/rebill.js';
+import { checkPin, recordWaiver } from '../booking/book.js';
+import { calendarFor, enforceDates } from '../booking/calendar.js';
+import { loadHolds } from '../booking/holds.js';
+import { locate } from '../booking/price.js';
+import { zipCentre, zipOf } from '../geocode/zips.js';
+import { notify } from '../notifications/notify.js';
+import { reserveContainer } from './reservations.js';
+import { openJob } from './store.js';
+import { keepUntilRefusal } from './swap.js';
+import { syncReplacedJob } from './swap-link.js';
+import { recordEvent, resolveAlerts } from './timeline.js';
+
+const ownCalendar = (work, holds, job, waiveRules) =>
+  calendarFor(work, holds, { sizeId: job.sizeId, sizeLabel: job.sizeLabel, job, waiveRules });
+
+async function judgeDates(work, job, dates, { waiveRules, after }) {
+  const holds = await loadHolds(work);
+  const calendar = ownCalendar(work, holds, job, waiveRules);
+  if (dates.dropDate === job.dropDate) {
+    const suggest = (within) => nearestPickups({ ...dates, after }, within);
+    return enforceDates(calendar, (within) => pickupRefusal(dates, within), suggest);
+  }
+  if (isOut(job)) throw conflict('already_delivered', { field: 'dropDate' });
+  const replaced = job.swapOfId && (await openJob(work, job.swapOfId));
+  const swapRefusal = ({ dropDate: date }) =>
+    replaced?.state === 'open'
+      ? keepUntilRefusal(work, holds, replaced, { date, sizeId: job.sizeId, swapId: job.id })
+      : null;
+  const refusalOf = (asked, within) => datesRefusal(asked, within) ?? swapRefusal(asked);
+  const suggest = (within) => nearestDates(dates, within, undefined, (asked) => refusalOf(asked, within));
+  return enforceDates(calendar, (within) => refusalOf(dates, within), suggest);
+}
+
+async function changeDates(work, job, dates, { kind, ...options }) {
+  const waivedRule = await judgeDates(work, job, dates, options);
+  const dropMoved = dates.dropDate !== job.dropDate;
+  if (dropMoved) {
+    const terms = { ...work.business, cancelFreeHours: job.prices.cancelFreeHours };
+    job.freeCancelUntil = freeCancelUntil(terms, job.createdAt, dates.dropDate);
+  }
+  if (dropMoved || isOut(job)) job.stopOrder = null;
+  Object.assign(job, dates, { pickupRequestedDate: null });
+
+  const params = { from: job.dropDate, to: job.pickupDate };
+  recordEvent(work, job, kind, { params });
+  recordWaiver(work, job, waivedRule);
+  const hasLeftYard = isOut(job) || job.status === 'en_route_drop';
+  if (job.containerId) await reserveContainer(work, job, hasLeftYard ? job.containerId : undefined);
+  if (dropMoved) await syncReplacedJob(work, job);
+  await requote(work, job, { code: 'date_change', params });
+  for (const audience of ['customer', 'driver']) await notify(work, job, audience, 'dates_changed', params);
+  if (work.actor.role === 'customer') await notify(work, job, 'staff', 'dates_changed', params);
+}
+
+export async function rescheduleJob(work, job, { dropDate, pickupDate, waiveRules }) {
+  if (dropDate === job.dropDate && pickupDate === job.pickupDate) return;
+  await changeDates(work, job, { dropDate, pickupDate }, { kind: 'rescheduled', waiveRules });
+  resolveAlerts(work, job, 'problem');
+}
+
+export async function extendJob(work, job, { pickupDate, waiveRules }) {
+  const after = job.pickupDate;
+  if (pickupDate <= after) throw new Refusal('not_later', { field: 'pickupDate', params: { date: after } });
+  await changeDates(
+    work,
+    job,
+    { dropDate: job.dropDate, pickupDate },
+    { kind: 'extended', waiveRules, after },
+  );
+}
+
+// Far enough for an overdue job to find a working day, and too short to serve as an extension.
+const OVERDUE_PICKUP_DAYS = 7;
+
+export async function requestPickup(work, job, { date }) {
+  const { today } = work;
+  const field = 'date';
+  if (date < today) throw new Refusal('date_past', { field, params: { date: today } });
+  const latest = job.pickupDate < today ? addDays(today, OVERDUE_PICKUP_DAYS) : job.pickupDate;
+  if (date > latest) throw new Refusal('pickup_too_late', { field, params: { date: latest } });
+  const refusal =
+    date !== job.pickupDate && stopRefusal(date, field, ownCalendar(work, await loadHolds(work), job, true));
+  if (refusal) throw refusal;
+
+  // Asking again for a later day doesn't undo the delay that the hauler has already caused.
+  const wasMissed = job.pickupRequestedDate && later(job.pickupRequestedDate, job.pickupDate) < today;
+  if (!wasMissed) Object.assign(job, { pickupRequestedDate: date, stopOrder: null });
+  recordEvent(work, job, 'pickup_requested', { params: { date } });
+  for (const audience of ['staff', 'driver']) await notify(work, job, audience, 'pickup_requested', { date });
+}
+
+async function moveToZip(work, job, address, hasNewPin) {
+  const { zip, zone } = await locate(work, address);
+  job.zip = zip;
+  if (!hasNewPin) Object.assign(job, await zipCentre(zip), { pinSource: 'zip_centre' });
+  if (zone.id === job.zoneId) return;
+  Object.assign(job, {
+    zoneId: zone.id,
+    prices: { ...job.prices, zoneName: zone.name, zoneFeeCents: zone.feeCents },
+  });
+  await requote(work, job, { code: 'zone_change', params: { zone: zone.name } });
+}
+
+export async function correctDetails(work, job, details) {
+  const hasNewPin = details.lat !== undefined;
+  Object.assign(job, hasNewPin && { pinSource: 'plain_map' }, details);
+  if (details.address && (await zipOf(details.address)) !== job.zip)
+    await moveToZip(work, job, details.address, hasNewPin);
+  await checkPin(work, job);
+  recordEvent(work, job, 'details_changed');
+  await notify(work, job, 'driver', 'stop_changed');
+}
+
+export async function discountJob(work, job, { cents, reason }) {
+  if (cents > job.quoteCents)
+    throw new Refusal('discount_too_big', { field: 'cents', params: { cents: job.quoteCents } });
+  job.discounts = [...job.discounts, { cents, reason }];
+  recordEvent(work, job, 'discount', { params: { cents, reason } });
+  await requote(work, job, { code: 'discount', params: { reason } });
+}

@@ -1,0 +1,93 @@
+import { CHARGE_STEPS, isRefund, unpaidCents } from '#domain/ledger.js';
+import { sumOf } from '#domain/money.js';
+import { quoteRental } from '#domain/quote.js';
+import { conflict } from '#domain/refusal.js';
+import { settleJob } from '../billing/settle.js';
+import { transact } from '../platform/work.js';
+import { presentJob, presentLines } from './present.js';
+import { findVisibleJob } from './queries.js';
+import { asOpened, openedJobs } from './store.js';
+
+/** The job as the caller may see it now, or undefined. */
+export async function viewJob(request, id) {
+  const scope = await request.read();
+  const job = await findVisibleJob(scope, id);
+  return job && presentJob(job, { role: request.actor.role, t: request.t, today: scope.today });
+}
+
+function linesOfChange(job) {
+  if (job.status === 'requested') return quoteRental(job);
+  const documents = job.invoices.filter((document) => !asOpened(document));
+  const signed = (document, cents) => (document.invoiceId ? -cents : cents);
+  return {
+    lines: documents.flatMap((one) =>
+      JSON.parse(one.lines).map((line) => ({ ...line, cents: signed(one, line.cents) })),
+    ),
+    taxCents: documents.reduce((total, one) => total + signed(one, one.taxCents), 0),
+  };
+}
+
+function describeChange(job, t) {
+  const started = job.payments.filter(
+    (payment) => !asOpened(payment) || asOpened(payment).step !== payment.step,
+  );
+  const totalOf = (test) => sumOf(started.filter(test), 'amountCents');
+  const { lines, taxCents } = linesOfChange(job);
+  return {
+    chargeCents: totalOf(({ step }) => CHARGE_STEPS.includes(step)),
+    refundCents: totalOf(isRefund),
+    holdCents: totalOf(({ step }) => step === 'authorize'),
+    releaseCents: totalOf(({ step }) => step === 'release'),
+    balanceCents: job.status === 'requested' ? 0 : unpaidCents(job),
+    totalCents: job.totalCents,
+    lines: presentLines(lines, t),
+    taxCents,
+  };
+}
+
+class Rehearsal {
+  constructor(result) {
+    this.result = result;
+  }
+}
+
+/** A preview is the real change, rolled back, so it can't differ from what would happen. */
+async function preview({ server, actor, t }, change) {
+  if (actor.role === 'driver') throw conflict('not_your_role');
+  const rehearse = async (work) => {
+    const result = await change(work);
+    throw result.kept ? conflict(result.kept.code, result.kept) : new Rehearsal(describeChange(result, t));
+  };
+  return transact(server, { businessId: actor.businessId, actor }, rehearse).catch((thrown) => {
+    if (thrown instanceof Rehearsal) return thrown.result;
+    throw thrown;
+  });
+}
+
+function commit(request, change) {
+  const { expectedTotalCents } = request.query;
+  const write = async (work) => {
+    const { id, kept, totalCents } = await change(work);
+    if (!kept && (expectedTotalCents ?? totalCents) !== totalCents) throw conflict('amount_changed');
+    const unsettled = openedJobs(work).filter(({ payments }) => payments.some(({ step }) => step));
+    return { id, kept, unsettledIds: unsettled.map((job) => job.id) };
+  };
+  const finish = async ({ id, kept, unsettledIds }) => {
+    if (kept) throw conflict(kept.code, { ...kept, details: { kept: true } });
+    for (const jobId of unsettledIds) await settleJob(request.server, jobId);
+    return (await viewJob(request, id)) ?? { id, removed: true };
+  };
+  return request.write(write, { finish });
+}
+
+/** Runs `change(work)`, which gives a saved job; finishes its payments; and replies with the job. */
+export async function replyWithJob(request, change) {
+  try {
+    return await (request.query.preview ? preview : commit)(request, change);
+  } catch (error) {
+    if (error.status === 409 && request.params.id) {
+      error.details = { ...error.details, job: await viewJob(request, request.params.id) };
+    }
+    throw error;
+  }
+}

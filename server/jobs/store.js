@@ -1,0 +1,138 @@
+// A change opens a job, edits it and its lists as plain objects, and saves it. Saving writes what differs,
+// works out every column that follows from others, keeps the job's timers, and tells whoever is watching.
+import { nextStopDate, stateOf } from '#domain/job-status.js';
+import { billed, paidCents, paymentStateOf } from '#domain/ledger.js';
+import { quoteRental } from '#domain/quote.js';
+import { notFound } from '#domain/refusal.js';
+import { searchableText } from '#domain/text.js';
+import { loadJobRecord } from './queries.js';
+import { syncTimers, timersOf } from './timers.js';
+
+const LISTS = {
+  invoices: 'invoices',
+  payments: 'payments',
+  fees: 'fees',
+  alerts: 'alerts',
+  events: 'jobEvents',
+};
+const JOINED = [
+  'containerCode',
+  'driverName',
+  'customerUserId',
+  'customerEmail',
+  'cardBrand',
+  'cardLast4',
+  'swapOf',
+  'swap',
+];
+const NOT_COLUMNS = new Set([...Object.keys(LISTS), ...JOINED]);
+
+const openedBy = new WeakMap();
+const lastSaved = new WeakMap();
+const firstSeen = new WeakMap();
+
+function jobsOpenIn({ db }) {
+  if (!openedBy.has(db)) openedBy.set(db, new Map());
+  return openedBy.get(db);
+}
+
+/** The jobs that this transaction has opened. */
+export const openedJobs = (work) => [...jobsOpenIn(work).values()];
+
+/** An item of a job's lists as it was when the job was opened, or undefined if it is new. */
+export const asOpened = (item) => firstSeen.get(item);
+
+function rowOf(job) {
+  const columns = Object.entries(job).filter(([name]) => !NOT_COLUMNS.has(name));
+  return Object.fromEntries(
+    columns.map(([name, value]) => [
+      name,
+      value && typeof value === 'object' ? JSON.stringify(value) : value,
+    ]),
+  );
+}
+
+export async function openJob(work, id) {
+  const open = jobsOpenIn(work);
+  if (open.has(id)) return open.get(id);
+  const job = await loadJobRecord(work, id);
+  if (!job) throw notFound();
+  lastSaved.set(job, { row: rowOf(job), timers: timersOf(job, work.business) });
+  for (const item of Object.keys(LISTS).flatMap((list) => job[list])) {
+    firstSeen.set(item, { ...item });
+    lastSaved.set(item, firstSeen.get(item));
+  }
+  open.set(id, job);
+  return job;
+}
+
+export function startJob(work, fields) {
+  const job = { invoices: [], payments: [], fees: [], alerts: [], events: [], ...fields };
+  jobsOpenIn(work).set(job.id, job);
+  return job;
+}
+
+function derivedColumns(job, { now, today }) {
+  const paid = paidCents(job);
+  const balanceCents = billed(job) - paid;
+  const extrasCents = job.overageCents + job.lateCents + job.feesCents;
+  return {
+    state: stateOf(job.status),
+    nextStopDate: nextStopDate(job),
+    finalCents: job.status === 'completed' ? job.quoteCents + extrasCents : null,
+    totalCents: job.status === 'requested' ? quoteRental(job).totalCents : billed(job),
+    paidCents: paid,
+    balanceCents,
+    balanceSince: balanceCents > 0 ? (job.balanceSince ?? today) : null,
+    paymentState: paymentStateOf(job),
+    searchText: searchableText(job.number, job.customerName, job.contactPhone, job.address),
+    version: job.version + 1,
+    updatedAt: now,
+  };
+}
+
+async function writeRow(db, table, row, before) {
+  if (!before) return db.insertInto(table).values(row).execute();
+  const changes = Object.entries(row).filter(([name, value]) => value !== before[name]);
+  if (changes.length === 0) return undefined;
+  return db.updateTable(table).set(Object.fromEntries(changes)).where('id', '=', row.id).execute();
+}
+
+function announce(work, job, before = {}) {
+  const changed = (...names) => names.some((name) => job[name] !== before[name]);
+  const both = (name) => [job[name], before[name]].filter(Boolean);
+  const formerDriverId = (changed('driverId') && before.driverId) || undefined;
+  work.emit({ type: 'job.updated', jobId: job.id, formerDriverId });
+  if (changed('status', 'containerId', 'stranded', 'address', 'lat', 'lng')) {
+    for (const containerId of both('containerId')) work.emit({ type: 'container.updated', containerId });
+  }
+  if (changed('status', 'driverId', 'nextStopDate')) {
+    for (const userId of both('driverId')) work.emit({ type: 'driver.status', userId });
+  }
+}
+
+/** Saves a job that `openJob` or `startJob` gave. */
+export async function saveJob(work, job, changes) {
+  Object.assign(job, changes);
+  Object.assign(job, derivedColumns(job, work));
+  const before = lastSaved.get(job);
+  const saved = { row: rowOf(job), timers: timersOf(job, work.business) };
+  await writeRow(work.db, 'jobs', saved.row, before?.row);
+  lastSaved.set(job, saved);
+  for (const [list, table] of Object.entries(LISTS)) {
+    for (const item of job[list]) {
+      await writeRow(work.db, table, item, lastSaved.get(item));
+      lastSaved.set(item, { ...item });
+    }
+  }
+  await syncTimers(work, job, saved.timers, before?.timers);
+  announce(work, job, before?.row);
+  return job;
+}
+
+/** The next of a business's numbers. A refused change rolls it back, so they run without gaps. */
+export async function nextNumber({ db, business }, counter) {
+  business[counter] += 1;
+  await db.updateTable('businesses').set(counter, business[counter]).where('id', '=', business.id).execute();
+  return business[counter];
+}
