@@ -55,7 +55,8 @@ export function pickupRefusal({ dropDate, pickupDate }, calendar) {
     return new Refusal('rental_too_long', { field, params, details: { waivable: !waived } });
   }
   // A drop and a pickup on one day are two stops.
-  const fullDays = [...calendar.fullDays, ...((pickupDate === dropDate && calendar.lastStopDays) || [])];
+  const hasOneStopLeft = rules.maxStopsPerDay === 1 || calendar.lastStopDays?.includes(pickupDate);
+  const fullDays = pickupDate === dropDate && hasOneStopLeft ? [pickupDate] : calendar.fullDays;
   return (
     stopRefusal(pickupDate, field, { ...calendar, fullDays }) ??
     shortageRefusal(dropDate < today ? today : dropDate, pickupDate, field, calendar)
