@@ -18,5 +18,11 @@ export function movePin(pin, point, { onImagery }) {
   return { lat: point.lat, lng: point.lng, pinSource: nearFix ? 'device' : byHand, fix };
 }
 
+const MIDDLE_OF_US = { lat: 39.83, lng: -98.58 };
+
+/** The first pin for a reply from POST /geocode. With no match it is `unplaced` until someone moves it. */
+export const startingPin = (place) =>
+  place.lat === null ? { ...MIDDLE_OF_US, pinSource: 'zip_centre', unplaced: true } : pinOf(place);
+
 /** What the server is told of a pin. */
 export const pinOf = ({ lat, lng, pinSource }) => ({ lat, lng, pinSource });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistReducer } from 'redux-persist';
 import { api } from './api';
+import { bookingDraftsReducer } from './slices/bookingDrafts';
 import { connectivityReducer } from './slices/connectivity';
 import { preferencesReducer } from './slices/preferences';
 import { sessionReducer } from './slices/session';
@@ -14,6 +15,7 @@ const persisted = (key, reducer, options) =>
 
 export const createReducers = () => ({
   [api.reducerPath]: api.reducer,
+  bookingDrafts: persisted('bookingDrafts', bookingDraftsReducer),
   connectivity: connectivityReducer,
   preferences: persisted('preferences', preferencesReducer),
   // The token is kept apart, in the secure store.

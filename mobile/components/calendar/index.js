@@ -2,4 +2,4 @@ export { AvailabilityCalendar } from './AvailabilityCalendar';
 export { DateField } from './DateField';
 export { MonthCalendar } from './MonthCalendar';
 export { RentalDates, rentalRefusal } from './RentalDates';
-export { useRentalCalendar } from './useRentalCalendar';
+export { useRentalCalendar } from '../../hooks/useRentalCalendar';

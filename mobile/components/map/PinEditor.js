@@ -19,6 +19,11 @@ const NUDGES = [
   { way: 'east', icon: 'arrow-right', by: { east: STEP } },
 ];
 const COMPASS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'];
+// Two corners of the lower 48 states.
+const COUNTRY = [
+  { lat: 25, lng: -124 },
+  { lat: 49, lng: -67 },
+];
 const ROUGH_FIX_METERS = 100;
 
 /**
@@ -56,7 +61,14 @@ export function PinEditor({ pin, onChange, centre, height = 250, canLocate = tru
           message={t('map.far', { distance: distanceText(t, distanceMeters(centre, pin)) })}
         />
       )}
-      <MapSurface google={google} frame={[start]} pin={pin} onMove={move} height={height} style={styles.grow}>
+      <MapSurface
+        google={google}
+        frame={start.unplaced ? COUNTRY : [start]}
+        pin={pin}
+        onMove={move}
+        height={height}
+        style={styles.grow}
+      >
         {canLocate && (
           <Button
             size="small"

@@ -7,7 +7,7 @@ const FRAME_MARGIN = 44;
 export const METERS_PER_FOOT = 0.3048;
 export const STREET_SCALE = 0.5;
 
-export const clampScale = (scale) => Math.min(Math.max(scale, 0.1), 4000);
+export const clampScale = (scale) => Math.min(Math.max(scale, 0.1), 30_000);
 
 const metersPerDegreeEast = ({ lat }) => METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useGetConfigQuery } from '../../store/endpoints/session';
-import { Icon, Menu, MenuRow, Notice, Skeleton, Stack } from '../ui';
+import { Choices, Notice, Skeleton, Stack } from '../ui';
 import { CardFields } from './CardFields';
-import { NEW_CARD, NO_CARD } from './useCardChoice';
+import { NEW_CARD, NO_CARD } from '../../hooks/useCardChoice';
 
 /** Saved cards, and the form for a new one. `choice` comes from useCardChoice. */
 export function CardChooser({ choice }) {
@@ -13,7 +13,7 @@ export function CardChooser({ choice }) {
 
   const options = [
     ...cards.map(({ cardToken, brand, last4, expMonth, expYear }) => ({
-      value: cardToken,
+      id: cardToken,
       icon: 'credit-card',
       title: t('payment.savedCard', { brand, last4 }),
       subtitle: t('payment.expires', { expiry: `${String(expMonth).padStart(2, '0')}/${expYear % 100}` }),
@@ -21,39 +21,20 @@ export function CardChooser({ choice }) {
     ...(optional
       ? [
           {
-            value: NO_CARD,
+            id: NO_CARD,
             icon: 'dollar-sign',
             title: t('payment.noCard'),
             subtitle: t('payment.noCardHint'),
           },
         ]
       : []),
-    { value: NEW_CARD, icon: 'plus', title: t('payment.newCard') },
+    { id: NEW_CARD, icon: 'plus', title: t('payment.newCard') },
   ];
 
   return (
     <Stack gap="md">
       {options.length > 1 && (
-        <Stack role="radiogroup" aria-label={t('payment.method')}>
-          <Menu>
-            {options.map(({ value, ...row }) => (
-              <MenuRow
-                key={value}
-                {...row}
-                role="radio"
-                aria-label={row.title}
-                aria-checked={value === chosen}
-                right={
-                  <Icon
-                    name={value === chosen ? 'check-circle' : 'circle'}
-                    color={value === chosen ? 'primary' : 'outline'}
-                  />
-                }
-                onPress={() => pick(value)}
-              />
-            ))}
-          </Menu>
-        </Stack>
+        <Choices label={t('payment.method')} options={options} chosen={chosen} onChoose={pick} />
       )}
       {chosen === NEW_CARD && <CardFields form={form} />}
       {testPayments && chosen !== NO_CARD && (

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCardNumber } from '#domain/card.js';
 import { Field, Notice, Row, Stack } from '../ui';
-import { brandOf, formatCardNumber, formatCvc, formatExpiry } from './cardText';
+import { brandOf, formatCardNumber, formatCvc, formatExpiry } from '../../utils/cardText';
 
 const EXPIRY_FIELDS = ['expMonth', 'expYear'];
 const HALF = { flex: 1 };

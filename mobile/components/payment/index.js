@@ -1,3 +1,3 @@
 export { CardChooser } from './CardChooser';
 export { PriceLines } from './PriceLines';
-export { useCardChoice } from './useCardChoice';
+export { useCardChoice } from '../../hooks/useCardChoice';

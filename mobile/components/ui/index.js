@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, Segmented } from './Chip';
+export { Choices } from './Choices';
 export { Field, FieldError } from './Field';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';

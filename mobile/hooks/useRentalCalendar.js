@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { addDays, earlier } from '#domain/dates.js';
-import { useGetAvailabilityQuery, useGetOfferQuery } from '../../store/endpoints/booking';
+import { useGetAvailabilityQuery, useGetOfferQuery } from '../store/endpoints/booking';
 
 const MOST_DAYS_AHEAD = 1400;
 

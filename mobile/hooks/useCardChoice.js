@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { card } from '#domain/schemas/booking.js';
-import { useForm } from '../../hooks';
-import { useGetSavedCardsQuery } from '../../store/endpoints/booking';
-import { sendRequest } from '../../store/request';
-import { cardInput } from './cardText';
+import { useForm } from './useForm';
+import { useGetSavedCardsQuery } from '../store/endpoints/booking';
+import { sendRequest } from '../store/request';
+import { cardInput } from '../utils/cardText';
 
 export const NEW_CARD = 'new';
 export const NO_CARD = 'none';

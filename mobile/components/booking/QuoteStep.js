@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { daysBetween } from '#domain/dates.js';
+import { useFormat, useSession } from '../../hooks';
+import { QueryState } from '../common';
+import { PriceLines } from '../payment';
+import { Card, Icon, Menu, MenuRow, Section } from '../ui';
+import { RentalTerms } from './RentalTerms';
+
+export function QuoteStep({ flow }) {
+  const { t } = useTranslation();
+  const { quoteQuery, offer } = flow;
+  return (
+    <QueryState query={{ ...quoteQuery, data: quoteQuery.currentData }}>
+      {(quote) => (
+        <>
+          <Card>
+            <PriceLines quote={quote} />
+          </Card>
+          <Section title={t('booking.quote.choices')}>
+            <Summary flow={flow} />
+          </Section>
+          <RentalTerms
+            prices={{ lateCancelFeeCents: offer.rules.lateCancelFeeCents, ...quote.prices }}
+            freeCancelUntil={quote.freeCancelUntil}
+            feeTypes={offer.feeTypes}
+            terms={offer.rules.terms}
+            bannedItems={offer.rules.bannedItems}
+          />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+/** Each choice, as a way back to its step. */
+function Summary({ flow: { form, goTo } }) {
+  const { t } = useTranslation();
+  const { shortDay, phone } = useFormat();
+  const { isStaff } = useSession();
+  const { customer, dropDate, pickupDate } = form;
+  const rows = [
+    isStaff && { step: 'customer', icon: 'user', title: customer.name },
+    { step: 'size', icon: 'dumpster', title: form.size.label },
+    { step: 'waste', icon: 'trash-2', title: form.wasteType.name },
+    {
+      step: 'dates',
+      icon: 'calendar',
+      title: `${shortDay(dropDate)} – ${shortDay(pickupDate)}`,
+      subtitle:
+        dropDate === pickupDate
+          ? t('booking.dates.sameDay')
+          : t('booking.days', { count: daysBetween(dropDate, pickupDate) }),
+    },
+    {
+      step: 'address',
+      icon: 'map-pin',
+      title: form.address,
+      subtitle: t(`booking.quote.pin.${form.pin.pinSource}`),
+    },
+    { step: 'instructions', icon: 'phone', title: phone(form.contactPhone), subtitle: form.instructions },
+  ];
+  return (
+    <Menu>
+      {rows.filter(Boolean).map(({ step, ...row }) => (
+        <MenuRow
+          key={step}
+          {...row}
+          aria-label={`${t(`booking.${step}.change`)}: ${row.title}`}
+          right={<Icon name="edit-2" size={18} color="primary" />}
+          onPress={() => goTo(step)}
+        />
+      ))}
+    </Menu>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { poundsToTons } from '#domain/weight.js';
+import { useFormat } from '../../hooks';
+import { Card, Divider, Notice, Section, Text, ValueRow } from '../ui';
+
+/** What could be charged later, and what the hauler asks, shown before any payment. */
+export function RentalTerms({ prices, feeTypes, freeCancelUntil, terms, bannedItems }) {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormat();
+  const tons = t('booking.tons', { count: poundsToTons(prices.includedPounds) });
+  return (
+    <>
+      {Boolean(freeCancelUntil) && (
+        <Notice
+          tone="success"
+          icon="shield"
+          title={t('booking.terms.freeCancel', { deadline: dateTime(freeCancelUntil) })}
+          message={
+            prices.lateCancelFeeCents > 0
+              ? t('booking.terms.lateCancel', { cents: prices.lateCancelFeeCents })
+              : undefined
+          }
+        />
+      )}
+      <Section title={t('booking.terms.extras')} hint={t('booking.terms.extrasHint')}>
+        <Card>
+          <ValueRow label={t('booking.terms.extraDay')} value={money(prices.extraDayCents)} />
+          <ValueRow label={t('booking.terms.extraTon', { tons })} value={money(prices.overagePerTonCents)} />
+          {feeTypes.length > 0 && <Divider />}
+          {feeTypes.map(({ id, label, cents }) => (
+            <ValueRow key={id} label={label} value={money(cents)} />
+          ))}
+        </Card>
+      </Section>
+      {Boolean(bannedItems) && (
+        <Notice tone="warning" icon="slash" title={t('booking.terms.banned')} message={bannedItems} />
+      )}
+      {Boolean(terms) && (
+        <Section title={t('booking.terms.title')}>
+          <Card>
+            <Text variant="small">{terms}</Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
