@@ -1,3 +1,3 @@
 export { CardChooser } from './CardChooser';
 export { PriceLines } from './PriceLines';
-export { useCardChoice } from '../../hooks/useCardChoice';
+export { NEW_CARD, useCardChoice } from '../../hooks/useCardChoice';

@@ -6,8 +6,7 @@ import { haptics } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { useJobActionMutation } from '../../store/endpoints/jobs';
 import { amountDue, paymentOutcome } from '../../utils/orders';
-import { CardChooser, useCardChoice } from '../payment';
-import { NEW_CARD } from '../payment/useCardChoice';
+import { CardChooser, NEW_CARD, useCardChoice } from '../payment';
 import { Button, Notice, Sheet } from '../ui';
 
 /** Pays by card: a balance, or a request whose card failed. */
