@@ -70,6 +70,7 @@ export async function renewHold(work, job) {
 /** Books money that has arrived, with its share of the tax, and sends its receipt. */
 export async function receive(work, job, payment) {
   Object.assign(payment, { state: 'paid', step: null, paidDate: work.today, at: work.now });
+  payment.invoiceId ??= job.invoices.find((one) => !one.invoiceId && one.state === 'issued')?.id ?? null;
   spreadPayments(job, payment.invoiceId);
   payment.taxCents = clamp(unrecordedTax(job), 0, payment.amountCents);
   recordEvent(work, job, 'paid', { params: { cents: payment.amountCents, context: payment.method } });

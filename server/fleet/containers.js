@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { firstRepeat } from '#domain/container-codes.js';
 import { Refusal } from '#domain/refusal.js';
+import { openJob, saveJob } from '../jobs/store.js';
+import { moveReservations, recordOutage, refuseIfNeeded, refuseIfShort } from './service.js';
 import { containerView, listContainers, loadContainer } from './views.js';
 
 async function requireSize({ db, business }, sizeId) {
@@ -30,6 +32,7 @@ export async function addContainers(work, { sizeId, code, codes }) {
   const shared = { businessId: work.business.id, sizeId, createdAt: work.now };
   const rows = (codes ?? [code]).map((each) => ({ ...shared, id: randomUUID(), code: each }));
   await work.db.insertInto('containers').values(rows).execute();
+  await moveReservations(work, sizeId);
   for (const { id } of rows) work.emit({ type: 'container.updated', containerId: id });
   if (!codes) return containerView(work, rows[0].id);
   const added = new Set(rows.map(({ id }) => id));
@@ -37,12 +40,21 @@ export async function addContainers(work, { sizeId, code, codes }) {
 }
 
 export async function changeContainer(work, id, changes) {
-  const { container } = await loadContainer(work, id);
+  const loaded = await loadContainer(work, id);
+  const { container } = loaded;
   const { code = container.code, sizeId = container.sizeId, state = container.manualState } = changes;
-  const manualState = state === 'available' ? null : state;
+  const next = { code, sizeId, manualState: state === 'available' ? null : state };
   await requireSize(work, sizeId);
   await requireFreeCodes(work, [code], { exceptId: id });
-  await work.db.updateTable('containers').set({ code, sizeId, manualState }).where('id', '=', id).execute();
+  refuseIfNeeded(work, loaded, next);
+  if (!changes.confirmed) await refuseIfShort(work, container, next);
+
+  await work.db.updateTable('containers').set(next).where('id', '=', id).execute();
+  await recordOutage(work, container, next);
+  await moveReservations(work, sizeId);
+  // Jobs show their container's code.
+  if (code !== container.code)
+    for (const job of loaded.jobs) await saveJob(work, await openJob(work, job.id));
   work.emit({ type: 'container.updated', containerId: id });
   return containerView(work, id);
 }

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { containerState } from '#domain/availability.js';
 import { isOut } from '#domain/job-status.js';
 import { notFound } from '#domain/refusal.js';
+import { HOLDING } from '../jobs/queries.js';
 
 const byCode = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
 
@@ -18,7 +18,7 @@ const holdingJobs = ({ db, business }) =>
     .select(['id', 'number', 'status', 'stranded', 'containerId', 'driverId', 'dropDate', 'pickupDate'])
     .select(['address', 'lat', 'lng'])
     .where('businessId', '=', business.id)
-    .where(sql`("state" = 'open' or "stranded" = 1)`);
+    .where(HOLDING);
 
 /** The job that has the container now, else the one that has it next. */
 export const currentJob = (jobs) =>

@@ -26,9 +26,9 @@ const ordersByDay = (scope, part) =>
     .groupBy('bookedDate')
     .execute();
 
-function recentActivity({ db, business }, { from, to }) {
+async function recentActivity({ db, business }, { from, to }, t) {
   const startOf = (day) => instantAt(business.timezone, day, '00:00');
-  return db
+  const events = await db
     .selectFrom('jobEvents')
     .innerJoin('jobs', 'jobs.id', 'jobId')
     .leftJoin('users', 'users.id', 'actorId')
@@ -41,6 +41,10 @@ function recentActivity({ db, business }, { from, to }) {
     .orderBy('position', 'desc')
     .limit(RECENT_EVENTS)
     .execute();
+  return events.map(({ params, ...event }) => ({
+    ...event,
+    text: t(`event.${event.kind}`, JSON.parse(params) ?? undefined),
+  }));
 }
 
 const lookUp = (rows, key) => {
@@ -48,7 +52,7 @@ const lookUp = (rows, key) => {
   return (date) => byDate.get(date) ?? 0;
 };
 
-export async function analytics(scope, range) {
+export async function analytics(scope, range, t) {
   const orders = await readInParts(scope, range, ordersByDay);
   const revenue = await readInParts(scope, range, (_, part) => revenueByDay(scope, part.from, part.to));
   const ordersOn = lookUp(orders, 'count');
@@ -63,6 +67,6 @@ export async function analytics(scope, range) {
       revenueCents: eachDay(week.from, week.to).reduce((sum, date) => sum + revenueOn(date), 0),
     })),
     ...(await fleetUse(scope, range, await readInParts(scope, range, rentalsEnded))),
-    activity: await recentActivity(scope, range),
+    activity: await recentActivity(scope, range, t),
   };
 }

@@ -9,13 +9,15 @@ export const jobsBooked = ({ db, business }, { from, to }) =>
     .where('bookedDate', '>=', from)
     .where('bookedDate', '<=', to);
 
-// The tax on a job's standing invoices, less that on their credit notes. Null until it has an invoice.
+// The tax on a job's standing invoices, less that on their credit notes.
 const invoicedTax = sql`(
   select sum(case when "invoiceId" is null then "taxCents" else -"taxCents" end)
-  from "invoices" where "jobId" = "jobs"."id"
+  from "invoices" where "jobId" = "jobs"."id" and "invoices"."state" <> 'void'
 )`;
 
-const taxOf = (job) => job.invoicedTax ?? Math.max(0, job.totalCents - job.quoteCents);
+// A request has no invoice yet, so its total is its quote's.
+const taxOf = (job) =>
+  job.status === 'requested' ? job.totalCents - job.quoteCents : (job.invoicedTax ?? 0);
 
 export const jobsReport = {
   rowsAfter: (scope, range, last) =>

@@ -4,11 +4,17 @@ import { paymentsMoved, signedNet, signedTax } from './revenue.js';
 
 const ORDER = sql`"paidDate", "payments"."at", "payments"."id"`;
 
+// A refund stands against the invoice of the payment that it returns.
+const invoiceId = sql`coalesce(
+  "payments"."invoiceId",
+  (select "invoiceId" from "payments" as "original" where "original"."id" = "payments"."refundOfId")
+)`;
+
 export const paymentsReport = {
   rowsAfter: (scope, { from, to }, last) =>
     paymentsMoved(scope, last?.paidDate ?? from, to)
       .innerJoin('jobs', 'jobs.id', 'payments.jobId')
-      .leftJoin('invoices', 'invoices.id', 'payments.invoiceId')
+      .leftJoin('invoices', (join) => join.on('invoices.id', '=', invoiceId))
       .select(['payments.id', 'payments.at', 'paidDate', 'kind', 'method', 'test', 'customerName'])
       .select(['jobs.number as jobNumber', 'invoices.number as invoiceNumber'])
       .select([signedNet.as('netCents'), signedTax.as('taxCents')])

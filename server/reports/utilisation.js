@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { dayIn } from '#domain/business-time.js';
 import { addDays, daysBetween, earlier, later } from '#domain/dates.js';
 import { isOut } from '#domain/job-status.js';
+import { HOLDING } from '../jobs/queries.js';
 
 // A container counts for a day by where it is when that day ends. So one that is picked up and dropped again
 // on the same day counts once, and a day of maintenance is a day that ends in the shop.
@@ -32,7 +32,7 @@ async function rentalsRunningPast(scope, day) {
     .selectFrom('jobs')
     .select(['status', 'stranded', 'deliveredDate'])
     .where('businessId', '=', scope.business.id)
-    .where(sql`("state" = 'open' or "stranded" = 1)`)
+    .where(HOLDING)
     .execute();
   const stillOut = holding.filter((job) => isOut(job) && job.deliveredDate);
   return [...since, ...stillOut.map(({ deliveredDate }) => ({ deliveredDate, count: 1 }))];
