@@ -5,6 +5,7 @@ import { readSettings, SetupError } from './settings.js';
 
 const COMMANDS = {
   serve: async () => serve(await buildApp({ settings: readSettings(process.env) })),
+  demo: async () => serve(await (await import('./demo/demo.js')).buildDemo(process.env)),
 };
 
 const [name = 'serve', ...args] = process.argv.slice(2);
