@@ -2,6 +2,7 @@ import autoload from '@fastify/autoload';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { notFound } from '#domain/refusal.js';
@@ -16,6 +17,7 @@ import { translatorFor } from './platform/localization.js';
 import { createTasks } from './platform/tasks.js';
 import { keepTidy } from './platform/tidy.js';
 import { readScope } from './platform/work.js';
+import { upgradeOptions } from './realtime/upgrades.js';
 import { serveWebApp } from './site/web-app.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -45,6 +47,7 @@ export async function buildApp({ settings, clock = processClock, adapters, logge
     openapi: { info: { title: 'Dumpster Hauling', version: '1' } },
     transform: jsonSchemaTransform,
   });
+  await app.register(websocket, upgradeOptions);
   guardRoutes(app);
   await app.register(serveWebApp);
   await app.register(async (features) => {

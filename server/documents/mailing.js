@@ -1,11 +1,11 @@
-export const MAIL_DOCUMENT = 'mail_document';
+export const MAIL_DOCUMENT = 'document.mail';
 
-export const customerOf = ({ db }, job) =>
+/** The address that a job's customer takes mail at, and their language if they have an account. */
+export const mailboxOf = ({ db }, job) =>
   db
     .selectFrom('customers')
     .leftJoin('users', 'users.id', 'customers.userId')
-    .select(['customers.name', 'customers.phone', 'users.language'])
-    .select(({ fn }) => fn.coalesce('customers.email', 'users.email').as('email'))
+    .select(({ fn }) => ['users.language', fn.coalesce('customers.email', 'users.email').as('email')])
     .where('customers.businessId', '=', job.businessId)
     .where('customers.id', '=', job.customerId)
     .executeTakeFirst();
@@ -16,7 +16,7 @@ export const customerOf = ({ db }, job) =>
  */
 export async function queueDocumentMail(work, job, { invoiceId, paymentId }) {
   if (!work.adapters.mailer) return null;
-  const email = (await customerOf(work, job))?.email;
+  const email = (await mailboxOf(work, job))?.email;
   if (!email) return null;
   const documentId = invoiceId ?? paymentId;
   const payload = { businessId: work.business.id, jobId: job.id, documentId };

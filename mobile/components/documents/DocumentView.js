@@ -12,7 +12,7 @@ const STAMP_LOOK = {
 /** An invoice, credit note or receipt, with the same words and figures as its PDF. */
 export function DocumentView({ document }) {
   const { money } = useFormat();
-  const { stamp, notes, business, customer, facts, lines, totals, photo } = document;
+  const { stamp, notes, business, customer, facts, lines, totals, standing, photo } = document;
   const amountRow = ({ label, cents, strong }, index) => (
     <ValueRow key={index} label={label} value={money(cents)} strong={strong} />
   );
@@ -32,6 +32,8 @@ export function DocumentView({ document }) {
         {lines.map(amountRow)}
         <Divider />
         {totals.map(amountRow)}
+        {standing.length > 0 && <Divider />}
+        {standing.map(amountRow)}
         {photo && <Photo id={photo.id} label={photo.caption} size={120} />}
       </Card>
       <Card>

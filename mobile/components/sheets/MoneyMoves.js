@@ -9,7 +9,7 @@ export function MoneyMoves({ preview }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { isStaff } = useSession();
-  const { lines = [], balanceCents } = preview;
+  const { lines, taxCents, balanceCents } = preview;
   const moves = MOVES.filter((move) => preview[move] > 0);
 
   return (
@@ -17,6 +17,7 @@ export function MoneyMoves({ preview }) {
       {lines.map(({ label, cents }, index) => (
         <ValueRow key={index} label={label} value={money(cents)} />
       ))}
+      {taxCents !== 0 && <ValueRow label={t('payment.tax')} value={money(taxCents)} />}
       {lines.length > 0 && <Divider />}
       {moves.map((move) => (
         <ValueRow key={move} strong label={t(`sheets.money.${move}`)} value={money(preview[move])} />

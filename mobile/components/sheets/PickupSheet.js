@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stopRefusal } from '#domain/booking-dates.js';
-import { eachDay, later } from '#domain/dates.js';
+import { lastPickupRequestDate, stopRefusal } from '#domain/booking-dates.js';
+import { eachDay } from '#domain/dates.js';
 import { useSession } from '../../hooks';
 import { useGetOfferQuery } from '../../store/endpoints/booking';
 import { MonthCalendar } from '../calendar';
@@ -18,9 +18,9 @@ export function PickupSheet({ job, onClose }) {
   const offer = useGetOfferQuery();
   const [chosen, setChosen] = useState(job.pickupRequestedDate);
   const today = offer.data?.today ?? job.today;
-  const last = later(job.pickupDate, today);
-  const isOpen = (day) => day <= last && (day === last || !stopRefusal(day, 'date', offer.data));
-  const date = chosen ?? (offer.data && eachDay(today, last).find(isOpen));
+  const last = lastPickupRequestDate(job, today);
+  const isOpen = (day) => day <= last && (day === job.pickupDate || !stopRefusal(day, 'date', offer.data));
+  const date = chosen ?? (offer.data && (eachDay(today, last).find(isOpen) ?? today));
   const [month, setMonth] = useState(monthOf(today));
 
   const describe = (day) => (isOpen(day) ? {} : { blocked: true, spoken: t('calendar.unavailable') });

@@ -1,0 +1,119 @@
+// One worded description of each document. The app, the PDF and the mail all draw it, so they can't disagree.
+import { formatPhone } from '#domain/contact.js';
+import { isRefund, remainderOf } from '#domain/ledger.js';
+import { formatDay } from '#domain/localization/index.js';
+import { presentLines } from '../jobs/present.js';
+
+const say = (t, key, params) => t(`document.${key}`, params);
+const fact = (t, key, value) => ({ label: say(t, `fact.${key}`), value });
+const stamp = (t, code) => ({ code, label: say(t, `stamp.${code}`) });
+
+function partyOf(heading, { name, address, phone, email }) {
+  return { heading, name, details: [address, phone && formatPhone(phone), email].filter(Boolean) };
+}
+
+function totalsOf(t, { subtotalCents, taxCents, totalCents }, taxLabel, totalKey) {
+  return [
+    { label: say(t, 'subtotal'), cents: subtotalCents },
+    { label: taxLabel, cents: taxCents },
+    { label: say(t, totalKey), cents: totalCents, strong: true },
+  ];
+}
+
+/** What has happened to an invoice since it was issued. */
+function standingOf(t, job, invoice) {
+  if (invoice.invoiceId || invoice.state === 'void') return [];
+  const owedCents = remainderOf(job, invoice).totalCents;
+  const credited = { label: say(t, 'credited'), cents: owedCents - invoice.totalCents };
+  const paid = { label: say(t, 'paid'), cents: -invoice.paidCents };
+  const balance = { label: say(t, 'balance'), cents: owedCents - invoice.paidCents, strong: true };
+  return [...[credited, paid].filter(({ cents }) => cents !== 0), balance];
+}
+
+function stampOf(t, { invoiceId, state }) {
+  if (state === 'void') return stamp(t, 'void');
+  return invoiceId ? null : stamp(t, state === 'paid' ? 'paid' : 'due');
+}
+
+function describeInvoice(t, job, invoice) {
+  const parties = JSON.parse(invoice.parties);
+  const credited = job.invoices.find(({ id }) => id === invoice.invoiceId);
+  const isTest = job.payments.some(({ test, paidDate }) => test && paidDate);
+  const taxLabel = say(t, 'taxAt', { rate: parties.taxRatePct });
+  return {
+    kind: credited ? 'credit_note' : 'invoice',
+    number: invoice.number,
+    date: invoice.issuedDate,
+    at: invoice.issuedAt,
+    totalCents: invoice.totalCents,
+    stamp: stampOf(t, invoice),
+    notes: [invoice.state === 'void' && say(t, 'voidNote'), isTest && say(t, 'testNote')],
+    parties,
+    facts: [credited && fact(t, 'invoice', credited.number)],
+    lines: presentLines(JSON.parse(invoice.lines), t),
+    totals: totalsOf(t, invoice, taxLabel, credited ? 'totalCredited' : 'total'),
+    standing: standingOf(t, job, invoice),
+    photo: invoice.photoId ? { id: invoice.photoId, caption: say(t, 'photo') } : null,
+  };
+}
+
+// A payment's place in its job's list never changes.
+const receiptNumber = (job, payment) => `R-${job.number}-${payment.position + 1}`;
+
+function describeReceipt(t, job, payment) {
+  const { amountCents, taxCents, method, brand, last4 } = payment;
+  const refunded = job.payments.find(({ id }) => id === payment.refundOfId);
+  const invoice = job.invoices.find(({ id }) => id === payment.invoiceId) ?? job.invoices[0];
+  const isForInvoice = Boolean(payment.invoiceId) || payment.kind === 'charge';
+  const isWhole = isForInvoice && invoice.totalCents === amountCents;
+  const sums = isWhole ? invoice : { subtotalCents: amountCents - taxCents, taxCents, totalCents: amountCents };
+  const lump = { label: say(t, refunded ? 'refundLine' : 'paymentLine', { number: job.number }), cents: sums.subtotalCents };
+  return {
+    kind: isRefund(payment) ? 'refund_receipt' : 'receipt',
+    number: receiptNumber(job, payment),
+    date: payment.paidDate,
+    at: payment.at,
+    totalCents: amountCents,
+    stamp: stamp(t, refunded || payment.state === 'refunded' ? 'refunded' : 'paid'),
+    notes: [payment.test && say(t, 'testNote')],
+    parties: JSON.parse(invoice.parties),
+    facts: [
+      fact(t, refunded ? 'refundedTo' : 'paidBy', say(t, `method.${method}`, { brand, last4 })),
+      isForInvoice && fact(t, 'invoice', invoice.number),
+      refunded && fact(t, 'receipt', receiptNumber(job, refunded)),
+    ],
+    lines: isWhole ? presentLines(JSON.parse(invoice.lines), t) : [lump],
+    totals: totalsOf(t, sums, say(t, 'tax'), refunded ? 'totalRefunded' : 'totalPaid'),
+    standing: [],
+    photo: null,
+  };
+}
+
+function finish(t, job, id, { parties, facts, notes, ...document }) {
+  const title = say(t, `title.${document.kind}`);
+  return {
+    id,
+    jobId: job.id,
+    ...document,
+    title,
+    fileName: `${title} ${document.number}`.replaceAll(' ', '-'),
+    notes: notes.filter(Boolean),
+    business: partyOf(null, parties.business),
+    customer: partyOf(say(t, 'customer'), parties.customer),
+    facts: [
+      fact(t, 'date', formatDay(document.date, t.language, 'date')),
+      fact(t, 'order', `#${job.number}`),
+      ...facts.filter(Boolean),
+      fact(t, 'site', parties.address),
+    ],
+  };
+}
+
+/** A job record's invoices, credit notes and receipts, oldest first. Only money that has moved has a receipt. */
+export function documentsOf(job, t) {
+  const invoices = job.invoices.map((one) => finish(t, job, one.id, describeInvoice(t, job, one)));
+  const receipts = job.payments
+    .filter(({ paidDate }) => paidDate)
+    .map((one) => finish(t, job, one.id, describeReceipt(t, job, one)));
+  return [...invoices, ...receipts].sort((one, other) => one.at.localeCompare(other.at));
+}
