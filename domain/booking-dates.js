@@ -63,6 +63,13 @@ export function pickupRefusal({ dropDate, pickupDate }, calendar) {
   );
 }
 
+// Far enough for an overdue job to find a working day, and too short to serve as an extension.
+const OVERDUE_PICKUP_DAYS = 7;
+
+/** The last day that a pickup can be asked for. */
+export const lastPickupRequestDate = ({ pickupDate }, today) =>
+  pickupDate < today ? addDays(today, OVERDUE_PICKUP_DAYS) : pickupDate;
+
 export const datesRefusal = (dates, calendar) =>
   dropRefusal(dates.dropDate, calendar) ?? pickupRefusal(dates, calendar);
 

@@ -23,6 +23,8 @@ export async function composeLetter(app, photos, { businessId, jobId, documentId
     subject: t('document.subject', { title, number, business: business.name }),
     text: documentText(document),
     html: documentPage(document, t, `cid:${PHOTO_CID}`),
-    attachments: photo ? [{ cid: PHOTO_CID, filename: 'photo.jpg', content: await photos.get(photo.id) }] : [],
+    attachments: photo
+      ? [{ cid: PHOTO_CID, filename: 'photo.jpg', content: await photos.get(photo.id) }]
+      : [],
   };
 }

@@ -66,8 +66,13 @@ function describeReceipt(t, job, payment) {
   const invoice = job.invoices.find(({ id }) => id === payment.invoiceId) ?? job.invoices[0];
   const isForInvoice = Boolean(payment.invoiceId) || payment.kind === 'charge';
   const isWhole = isForInvoice && invoice.totalCents === amountCents;
-  const sums = isWhole ? invoice : { subtotalCents: amountCents - taxCents, taxCents, totalCents: amountCents };
-  const lump = { label: say(t, refunded ? 'refundLine' : 'paymentLine', { number: job.number }), cents: sums.subtotalCents };
+  const sums = isWhole
+    ? invoice
+    : { subtotalCents: amountCents - taxCents, taxCents, totalCents: amountCents };
+  const lump = {
+    label: say(t, refunded ? 'refundLine' : 'paymentLine', { number: job.number }),
+    cents: sums.subtotalCents,
+  };
   return {
     kind: isRefund(payment) ? 'refund_receipt' : 'receipt',
     number: receiptNumber(job, payment),

@@ -55,7 +55,11 @@ const factRow = ({ label, value }) => html`
   </tr>
 `;
 
-const sums = (rows) => rows.length > 0 && html`<table class="sums">${rows.map(amountRow)}</table>`;
+const sums = (rows) =>
+  rows.length > 0 &&
+  html`<table class="sums">
+    ${rows.map(amountRow)}
+  </table>`;
 
 const heading = ({ business, title, number, stamp }) => html`
   <table role="presentation">
@@ -80,35 +84,41 @@ const figure = ({ caption }, source) => html`
 /** A document as one page, for print and for mail. `photoSource` is the address of its photo, if it has one. */
 export function documentPage(document, t, photoSource) {
   const { fileName, notes, customer, facts, lines, totals, standing, photo } = document;
-  return String(html`<!doctype html>
-    <html lang="${t.language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${fileName}</title>
-        ${STYLE}
-      </head>
-      <body>
-        <div class="page">
-          ${heading(document)} ${notes.map((note) => html`<p class="note">${note}</p>`)}
-          <table role="presentation">
-            <tr>
-              <td class="half">${party(customer)}</td>
-              <td><table class="facts">${facts.map(factRow)}</table></td>
-            </tr>
-          </table>
-          <table class="lines">
-            <tr>
-              <th class="caption">${t('document.description')}</th>
-              <th class="caption money">${t('document.amount')}</th>
-            </tr>
-            ${lines.map(amountRow)}
-          </table>
-          ${sums(totals)} ${sums(standing)} ${photo && figure(photo, photoSource)}
-          <p class="thanks">${t('document.thanks')}</p>
-        </div>
-      </body>
-    </html>`);
+  return String(
+    html`<!doctype html>
+      <html lang="${t.language}">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <title>${fileName}</title>
+          ${STYLE}
+        </head>
+        <body>
+          <div class="page">
+            ${heading(document)} ${notes.map((note) => html`<p class="note">${note}</p>`)}
+            <table role="presentation">
+              <tr>
+                <td class="half">${party(customer)}</td>
+                <td>
+                  <table class="facts">
+                    ${facts.map(factRow)}
+                  </table>
+                </td>
+              </tr>
+            </table>
+            <table class="lines">
+              <tr>
+                <th class="caption">${t('document.description')}</th>
+                <th class="caption money">${t('document.amount')}</th>
+              </tr>
+              ${lines.map(amountRow)}
+            </table>
+            ${sums(totals)} ${sums(standing)} ${photo && figure(photo, photoSource)}
+            <p class="thanks">${t('document.thanks')}</p>
+          </div>
+        </body>
+      </html>`,
+  );
 }
 
 /** The same, for mail readers that show no HTML. */

@@ -1,13 +1,14 @@
 // Changes to what was booked. Each is checked like a booking, then quoted again at the job's own prices.
 import {
   datesRefusal,
+  lastPickupRequestDate,
   nearestDates,
   nearestPickups,
   pickupRefusal,
   stopRefusal,
 } from '#domain/booking-dates.js';
 import { freeCancelUntil } from '#domain/business-time.js';
-import { addDays, later } from '#domain/dates.js';
+import { later } from '#domain/dates.js';
 import { isOut } from '#domain/job-status.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { requote } from '../billing/rebill.js';
@@ -82,14 +83,11 @@ export async function extendJob(work, job, { pickupDate, waiveRules }) {
   );
 }
 
-// Far enough for an overdue job to find a working day, and too short to serve as an extension.
-const OVERDUE_PICKUP_DAYS = 7;
-
 export async function requestPickup(work, job, { date }) {
   const { today } = work;
   const field = 'date';
   if (date < today) throw new Refusal('date_past', { field, params: { date: today } });
-  const latest = job.pickupDate < today ? addDays(today, OVERDUE_PICKUP_DAYS) : job.pickupDate;
+  const latest = lastPickupRequestDate(job, today);
   if (date > latest) throw new Refusal('pickup_too_late', { field, params: { date: latest } });
   const refusal =
     date !== job.pickupDate && stopRefusal(date, field, ownCalendar(work, await loadHolds(work), job, true));

@@ -27,7 +27,9 @@ function recipientsOf({ db, business }, job, audience, kind) {
     .select([...settings, 'email'])
     .where('businessId', '=', business.id)
     .where('status', '=', 'active')
-    .where((member) => (audience === 'driver' ? member('userId', '=', job.driverId) : member('role', 'in', STAFF)))
+    .where((member) =>
+      audience === 'driver' ? member('userId', '=', job.driverId) : member('role', 'in', STAFF),
+    )
     .execute();
 }
 
@@ -47,9 +49,14 @@ async function addToInbox({ db, business, now }, notice) {
     .limit(1)
     .executeTakeFirst();
   const position = (newest?.position ?? 0) + 1;
-  await db.insertInto('notifications').values({ ...notice, businessId: business.id, position, at: now }).execute();
+  await db
+    .insertInto('notifications')
+    .values({ ...notice, businessId: business.id, position, at: now })
+    .execute();
   if (position % TRIM_EVERY === 0) {
-    await theirs(db.deleteFrom('notifications')).where('position', '<=', position - KEPT_FOR_EACH).execute();
+    await theirs(db.deleteFrom('notifications'))
+      .where('position', '<=', position - KEPT_FOR_EACH)
+      .execute();
   }
 }
 
@@ -64,7 +71,8 @@ export async function notify(work, job, audience, kind, params) {
     const { userId } = recipient;
     if ((userId && userId === work.actor?.userId) || isRepeat(work, userId, kind, words)) continue;
     const wanted = recipient.wanted !== 0;
-    if (wanted && MAILED_KINDS.has(kind)) await queueMail(work, recipient, { job, audience, kind, params: words });
+    if (wanted && MAILED_KINDS.has(kind))
+      await queueMail(work, recipient, { job, audience, kind, params: words });
     if (!userId) continue;
 
     const id = randomUUID();

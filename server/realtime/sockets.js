@@ -66,7 +66,8 @@ export function createSockets() {
     subscribersOf: (businessId) => byBusiness.get(businessId) ?? [],
     revoke({ userId, businessId }) {
       // One that is between subscriptions may be about to join that business.
-      const concerned = (client) => client.userId === userId && (client.businessId ?? businessId) === businessId;
+      const concerned = (client) =>
+        client.userId === userId && (client.businessId ?? businessId) === businessId;
       closeWhere(concerned, CLOSE.accessChanged);
     },
     stop() {
