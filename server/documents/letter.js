@@ -18,7 +18,7 @@ export async function composeLetter(app, photos, { businessId, jobId, documentId
   const document = documentsOf(job, t).find(({ id }) => id === documentId);
   const { title, number, business, photo } = document;
   return {
-    to: email,
+    to: { address: email },
     replyTo: scope.business.email ?? undefined,
     subject: t('document.subject', { title, number, business: business.name }),
     text: documentText(document),

@@ -44,7 +44,7 @@ async function composeMail(app, { businessId, email, language, path, ...notice }
   const business = await loadBusiness(app.db, businessId);
   const link = path && t('noticeMail.open', { link: `${app.publicUrl()}/app/${path}` });
   return {
-    to: email,
+    to: { address: email },
     replyTo: business.email ?? undefined,
     subject: t('noticeMail.subject', { business: business.name, number: notice.params.number }),
     text: [noticeText(t, notice), link, business.name].filter(Boolean).join('\n\n'),

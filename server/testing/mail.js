@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { loadAdapters } from '../platform/adapters.js';
 
 /**
- * A mail server on loopback. `env` points ours at it, and `received` holds what came, parsed.
+ * Starts a mail server on loopback and points a running server at it. `received` holds what came, parsed.
+ * Sign people in first, since their codes would go there too.
  * While `refuseWith` is an SMTP code, it turns every recipient away with that.
  */
-export async function startMailServer(context) {
+export async function connectMail(context, { app }) {
   const mail = { received: [], refuseWith: null, refusals: 0 };
   const server = new SMTPServer({
     authOptional: true,
@@ -22,6 +24,7 @@ export async function startMailServer(context) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => new Promise((closed) => server.close(closed)));
-  mail.env = { SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}`, MAIL_FROM: 'office@example.com' };
+  const smtpUrl = `smtp://127.0.0.1:${server.server.address().port}`;
+  app.adapters.mailer = (await loadAdapters({ smtpUrl, mailFrom: 'office@example.com' })).mailer;
   return mail;
 }
