@@ -9,7 +9,8 @@ const MARKUP = '<img src=x onerror="alert(1)"> & </title>';
 
 async function setUp(context, options) {
   const hauler = await openForBusiness(context, options);
-  const documents = async (job, person = hauler.customer) => (await person.get(`/jobs/${job.id}/documents`)).items;
+  const documents = async (job, person = hauler.customer) =>
+    (await person.get(`/jobs/${job.id}/documents`)).items;
   return { ...hauler, documents };
 }
 
@@ -62,7 +63,9 @@ test('part payments in cash show what is left', async (context) => {
 });
 
 test('an invoice keeps its words and figures, and a full refund marks it void', async (context) => {
-  const { owner, customer, size, jobAt, move, documents } = await setUp(context, { server: { adapters: {} } });
+  const { owner, customer, size, jobAt, move, documents } = await setUp(context, {
+    server: { adapters: {} },
+  });
   const job = await jobAt('accepted');
   const [issued] = await documents(job);
   assert.deepEqual(issued.notes, ['Test payment: no real money moved.']);
@@ -83,7 +86,10 @@ test("only staff and the job's customer see its documents", async (context) => {
   const { server, driver, join, jobAt, documents } = await setUp(context);
   const job = await jobAt('scheduled');
   const ids = (await documents(job)).map(({ id }) => id);
-  const paths = [`/jobs/${job.id}/documents`, ...ids.flatMap((id) => [`/documents/${id}`, `/documents/${id}/page`])];
+  const paths = [
+    `/jobs/${job.id}/documents`,
+    ...ids.flatMap((id) => [`/documents/${id}`, `/documents/${id}/page`]),
+  ];
   const outsiders = [driver, await join('customer', 'Other Customer'), (await createHauler(server)).owner];
   for (const person of outsiders) {
     for (const path of paths) assert.equal((await person.refused('GET', path)).status, 404, path);
@@ -96,7 +102,11 @@ test("a fee's invoice is mailed with its photo, and markup stays text", async (c
   await customer.patch('/me', { name: MARKUP, language: 'es' });
   const job = await jobAt('on_site');
   const mail = await connectMail(context, server);
-  const { invoices } = await act(owner, job, 'fees', { label: MARKUP, cents: 2500, photoId: await uploadPhoto(owner) });
+  const { invoices } = await act(owner, job, 'fees', {
+    label: MARKUP,
+    cents: 2500,
+    photoId: await uploadPhoto(owner),
+  });
   await server.advance({});
 
   const subjects = mail.received.map(({ subject }) => subject).sort();
@@ -119,14 +129,21 @@ test('resending says when it cannot, and otherwise mails the document again', as
   const { server, owner, customer, jobAt } = await setUp(context);
   const mailPath = (job) => `/documents/${job.invoices[0].id}/mail`;
   const job = await jobAt('accepted');
-  const byPhone = await jobAt('accepted', { by: owner, card: null, customer: { name: 'Pat', phone: '512-555-0142' } });
+  const byPhone = await jobAt('accepted', {
+    by: owner,
+    card: null,
+    customer: { name: 'Pat', phone: '512-555-0142' },
+  });
   assert.match((await owner.refused('POST', mailPath(job), {})).message, /Email isn't set up.*Share/);
 
   const mail = await connectMail(context, server);
   assert.match((await owner.refused('POST', mailPath(byPhone), {})).message, /no email address.*Share/);
   assert.deepEqual(await owner.post(mailPath(job), {}), { email: customer.user.email });
   await server.advance({});
-  assert.deepEqual(mail.received.map(({ subject }) => subject), ['Invoice INV-0001 from Made-up Hauling']);
+  assert.deepEqual(
+    mail.received.map(({ subject }) => subject),
+    ['Invoice INV-0001 from Made-up Hauling'],
+  );
 });
 
 test('mail waits out a busy mail server, and gives up on a rejected address', async (context) => {

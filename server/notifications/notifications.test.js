@@ -44,7 +44,10 @@ test('a driver keeps nothing of a job that was taken from them', async (context)
   const job = await jobAt('scheduled');
   assert.deepEqual(await kindsFor(driver), ['stop_assigned']);
   await act(owner, job, 'assign', { driverId: null });
-  assert.deepEqual((await inbox(driver)).map(({ kind, jobId }) => [kind, jobId]), [['stop_removed', null]]);
+  assert.deepEqual(
+    (await inbox(driver)).map(({ kind, jobId }) => [kind, jobId]),
+    [['stop_removed', null]],
+  );
   assert.equal(await unread(driver), 1);
 });
 
@@ -89,7 +92,10 @@ test("a push module gets the phone's token and the person's language, and is tri
   await server.advance({ minutes: 1 });
   await server.advance({ minutes: 1 });
   const [push, ...others] = pushes.filter(({ userId }) => userId === customer.user.id);
-  assert.deepEqual([push.pushToken, push.title, push.jobId, others], ['made-up-token', 'Made-up Hauling', job.id, []]);
+  assert.deepEqual(
+    [push.pushToken, push.title, push.jobId, others],
+    ['made-up-token', 'Made-up Hauling', job.id, []],
+  );
   assert.match(push.body, /pedido/);
 });
 
@@ -106,7 +112,11 @@ for (const category of ['jobs', 'payments', 'reminders']) {
     assert.equal(new Set(notices.map((notice) => notice.category)).size, 3);
     for (const notice of notices) {
       const isOff = notice.category === category;
-      assert.deepEqual([notice.read, pushes.some(({ id }) => id === notice.id)], [isOff, !isOff], notice.kind);
+      assert.deepEqual(
+        [notice.read, pushes.some(({ id }) => id === notice.id)],
+        [isOff, !isOff],
+        notice.kind,
+      );
     }
   });
 }
@@ -125,7 +135,12 @@ test('a declined extra is mailed to both sides, also to a customer with no accou
   const sent = mail.received.map(({ to, subject }) => `${to.text} ${subject}`);
   const notice = `Made-up Hauling: order #${job.number}`;
   const invoice = 'pat@example.com Invoice INV-0002 from Made-up Hauling';
-  assert.deepEqual(sent.toSorted(), [`${owner.user.email} ${notice}`, `pat@example.com ${notice}`, invoice].sort());
+  assert.deepEqual(
+    sent.toSorted(),
+    [`${owner.user.email} ${notice}`, `pat@example.com ${notice}`, invoice].sort(),
+  );
   assert.match(mail.received[sent.indexOf(`pat@example.com ${notice}`)].text, /\$81\.19 is due/);
-  assert.ok(mail.received[sent.indexOf(`${owner.user.email} ${notice}`)].text.includes(`/app/jobs/${job.id}`));
+  assert.ok(
+    mail.received[sent.indexOf(`${owner.user.email} ${notice}`)].text.includes(`/app/jobs/${job.id}`),
+  );
 });

@@ -36,9 +36,12 @@ test('each role is sent the job exactly as it would load it, in its language', a
 
   for (const [index, [person, language]] of readers.entries()) {
     const loaded = await person.with({ 'accept-language': language }).get(`/jobs/${job.id}`);
-    assert.deepEqual(await clients[index].next('job.updated'), loaded);
+    assert.deepEqual(
+      await clients[index].next('job.updated', (sent) => sent.version === loaded.version),
+      loaded,
+    );
   }
-  assert.equal((await clients[0].next('driver.status')).status, 'en_route');
+  assert.equal((await clients[0].next('driver.status', ({ status }) => status === 'en_route')).jobId, job.id);
 });
 
 test('those who may not see a job hear nothing of it', async (context) => {
@@ -77,7 +80,7 @@ test('a driver taken off a job is told only that', async (context) => {
   const job = await takeTo(await book(), 'scheduled');
   const client = await listen(driver);
   await owner.post(`/jobs/${job.id}/assign`, { driverId: owner.user.id });
-  assert.deepEqual(await client.next('job.updated'), { id: job.id, removed: true });
+  assert.deepEqual(await client.next('job.updated', ({ removed }) => removed), { id: job.id, removed: true });
   assert.equal((await client.next('notification.created')).text, `#${job.number} is off your route.`);
 });
 

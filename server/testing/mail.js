@@ -20,7 +20,10 @@ export async function connectMail(context, { app }) {
       return done(Object.assign(new Error('Not now'), { responseCode: mail.refuseWith }));
     },
     onData: (stream, _session, done) =>
-      simpleParser(stream, { skipImageLinks: true }).then((parsed) => done(void mail.received.push(parsed)), done),
+      simpleParser(stream, { skipImageLinks: true }).then(
+        (parsed) => done(void mail.received.push(parsed)),
+        done,
+      ),
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => new Promise((closed) => server.close(closed)));
