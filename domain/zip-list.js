@@ -29,8 +29,8 @@ export function parseZipList(typed) {
   return zips;
 }
 
-/** The pasted list with the leading zeros of its short entries put back. */
-export const withLeadingZeros = (typed) =>
+/** The pasted list, with zeros put back on the entry that was asked about and on any of its region. */
+export const withLeadingZeros = (typed, short) =>
   entriesOf(typed)
-    .map((entry) => (/^\d{3,4}$/.test(entry) ? entry.padStart(5, '0') : entry))
+    .map((entry) => (entry.length === short.length && entry[0] === short[0] ? entry.padStart(5, '0') : entry))
     .join(', ');

@@ -1,5 +1,6 @@
 import { HOUR_MS, instantAfter } from '#domain/dates.js';
 import { notFound, Refusal } from '#domain/refusal.js';
+import { rolesManagedBy } from '#domain/roles.js';
 import { insertWithCode, INVITE_CODE_LENGTH, joinLink } from './codes.js';
 
 export const INVITE_DAYS = 7;
@@ -8,13 +9,11 @@ export function inviteView(app, { code, role, createdAt, expiresAt }) {
   return { code, link: joinLink(app, code), role, createdAt, expiresAt };
 }
 
-// An admin who could read an admin's invite could pass it on, so those are the owner's alone.
-const rolesManagedBy = (role) => (role === 'owner' ? ['driver', 'admin'] : ['driver']);
-
 export function requireSayOver({ actor }, role) {
   if (!rolesManagedBy(actor.role).includes(role)) throw new Refusal('owner_only', { status: 403 });
 }
 
+// An admin who could read an admin's invite could pass it on, so only the owner sees those.
 const stillOpen = (query, { business, actor, now }) =>
   query
     .where('businessId', '=', business.id)

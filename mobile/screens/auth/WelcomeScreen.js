@@ -5,7 +5,7 @@ import { firstName } from '#domain/text.js';
 import { Hero } from '../../components/auth/Hero';
 import { JoinSheet } from '../../components/auth/JoinSheet';
 import { Screen } from '../../components/common';
-import { Button, Card, MenuRow, Stack } from '../../components/ui';
+import { Button, Card, MenuRow, Row, Stack } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { signOut } from '../../store/endpoints/session';
 
@@ -42,7 +42,16 @@ export default function WelcomeScreen({ navigation }) {
           </Card>
         ))}
       </Stack>
-      {!business && <Button variant="ghost" title={t('auth.signOut')} onPress={() => dispatch(signOut())} />}
+      {!business && (
+        <Row justify="center">
+          <Button
+            variant="ghost"
+            title={t('common.tabs.Settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <Button variant="ghost" title={t('auth.signOut')} onPress={() => dispatch(signOut())} />
+        </Row>
+      )}
       {joiningAs && <JoinSheet as={joiningAs} onClose={() => setJoiningAs(null)} />}
     </Screen>
   );

@@ -41,6 +41,9 @@ const slice = createSlice({
       takeAccount(state, { user: state.user, memberships: [...others, { business, role }] }, business.id);
       state.nextPath = path;
     },
+    notifyToggled(state, { payload }) {
+      Object.assign(state.user?.notify ?? {}, payload);
+    },
     nextPathSet(state, { payload: path }) {
       state.nextPath = path;
     },
@@ -49,8 +52,15 @@ const slice = createSlice({
 });
 
 export const sessionReducer = slice.reducer;
-export const { accountLoaded, businessEntered, nextPathSet, signedIn, signedOut, tokenRestored } =
-  slice.actions;
+export const {
+  accountLoaded,
+  businessEntered,
+  nextPathSet,
+  notifyToggled,
+  signedIn,
+  signedOut,
+  tokenRestored,
+} = slice.actions;
 
 export const selectSession = createSelector(
   [

@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { addDays } from '#domain/dates.js';
+import { workingDaysForm } from '#domain/schemas/setup-forms.js';
+import { timeOfDayText } from '#domain/typed.js';
+import { useFormat, useSession } from '../../hooks';
+import { useSaveRulesMutation } from '../../store/endpoints/catalog';
+import { DateField } from '../calendar';
+import { FormSheet } from '../common/FormSheet';
+import { Chip, Field, Row, Stack } from '../ui';
+import { ChipGroup, toggled } from './choices';
+
+const A_SUNDAY = '2023-01-01';
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+export const weekdayName = (format, weekday) => format.day(addDays(A_SUNDAY, weekday), 'EEE');
+
+export function WorkingDaysSheet({ rules, onClose }) {
+  const { t } = useTranslation();
+  const { today } = useSession().business;
+  const [save] = useSaveRulesMutation();
+  const initial = {
+    dayStart: timeOfDayText(rules.dayStart),
+    dayEnd: timeOfDayText(rules.dayEnd),
+    closedWeekdays: rules.closedWeekdays,
+    holidays: rules.holidays.filter((day) => day >= today),
+    maxStopsPerDay: String(rules.maxStopsPerDay ?? ''),
+  };
+  return (
+    <FormSheet
+      title={t('setup.days.title')}
+      subtitle={t('setup.days.hint')}
+      schema={workingDaysForm}
+      {...{ initial, save, onClose }}
+    >
+      {(form) => (
+        <>
+          <OpenWeekdays form={form} />
+          <Row gap="ms" align="flex-start">
+            {['dayStart', 'dayEnd'].map((name) => (
+              <Field
+                key={name}
+                label={t(`setup.days.${name}`)}
+                autoCapitalize="none"
+                autoCorrect={false}
+                style={{ flex: 1 }}
+                {...form.field(name)}
+              />
+            ))}
+          </Row>
+          <Holidays form={form} today={today} />
+          <Field
+            label={t('setup.days.maxStops')}
+            hint={t('setup.days.maxStopsHint')}
+            kind="integer"
+            {...form.field('maxStopsPerDay')}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+function OpenWeekdays({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const closed = form.values.closedWeekdays;
+  return (
+    <ChipGroup label={t('setup.days.open')} error={form.errorOf('closedWeekdays')}>
+      {WEEKDAYS.map((weekday) => (
+        <Chip
+          key={weekday}
+          label={weekdayName(format, weekday)}
+          selected={!closed.includes(weekday)}
+          onPress={() => form.set('closedWeekdays', toggled(closed, weekday))}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function Holidays({ form, today }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { holidays } = form.values;
+  return (
+    <Stack gap="sm">
+      <DateField
+        label={t('setup.days.addHoliday')}
+        min={today}
+        error={form.errorOf('holidays')}
+        onChange={(day) => form.set('holidays', [...new Set([...holidays, day])].sort())}
+      />
+      {holidays.length > 0 && (
+        <Row wrap>
+          {holidays.map((day) => (
+            <Chip
+              key={day}
+              icon="x"
+              label={format.date(day)}
+              aria-label={t('setup.days.removeHoliday', { date: day })}
+              onPress={() => form.set('holidays', toggled(holidays, day))}
+            />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks';
+import { MenuRow, Pill } from '../ui';
+
+const LOOKS = {
+  idle: { icon: 'pause-circle', tone: 'neutral' },
+  en_route: { icon: 'navigation', tone: 'info' },
+};
+
+export const nameOf = (person) => person.name || person.phone || person.email;
+
+export function CrewRow({ person, onPress }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const role = person.userId === user.id ? t('setup.drivers.you') : t(`auth.roles.${person.role}`);
+  const status = t(`setup.drivers.status.${person.status}`);
+  return (
+    <MenuRow
+      icon={person.role === 'driver' ? 'truck' : 'briefcase'}
+      title={nameOf(person)}
+      subtitle={`${role} · ${t('setup.drivers.stops', { count: person.stops })}`}
+      right={<Pill {...LOOKS[person.status]} label={status} style={{ alignSelf: 'center' }} />}
+      onPress={onPress}
+    />
+  );
+}

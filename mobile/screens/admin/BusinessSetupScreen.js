@@ -1,0 +1,40 @@
+import { getCalendars } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { newBusinessForm } from '#domain/schemas/setup-forms.js';
+import { Screen } from '../../components/common';
+import { BusinessBasics } from '../../components/setup/BusinessBasics';
+import { BLANK_ZONE, filledZones, FirstZones } from '../../components/setup/FirstZones';
+import { LeaveQuestion } from '../../components/setup/LeaveQuestion';
+import { Button, Card, Notice, ValueRow } from '../../components/ui';
+import { useForm } from '../../hooks';
+import { useCreateBusinessMutation } from '../../store/endpoints/account';
+
+const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'America/Chicago';
+
+export default function BusinessSetupScreen() {
+  const { t } = useTranslation();
+  const [create] = useCreateBusinessMutation();
+  const form = useForm({
+    schema: newBusinessForm,
+    initial: { name: '', timezone: phoneTimeZone(), taxRatePct: '', zones: [BLANK_ZONE] },
+    toInput: (typed) => ({ ...typed, zones: filledZones(typed.zones) }),
+    onSubmit: (body) => create(body).unwrap(),
+  });
+  const footer = (
+    <>
+      <Notice tone="danger" message={form.error} />
+      <Button title={t('setup.business.create')} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <Screen title={t('setup.business.title')} subtitle={t('setup.business.subtitle')} footer={footer}>
+      <Card>
+        <BusinessBasics form={form} />
+        <ValueRow label={t('setup.business.currency')} value={t('setup.business.dollars')} />
+      </Card>
+      <FirstZones form={form} />
+      <LeaveQuestion when={form.dirty} />
+    </Screen>
+  );
+}

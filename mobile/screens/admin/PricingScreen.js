@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { CatalogSection } from '../../components/catalog/CatalogSection';
+import { RulesSection } from '../../components/catalog/RulesSection';
+import { Screen } from '../../components/common';
+
+export default function PricingScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('setup.pricing.title')} subtitle={t('setup.pricing.keepPrices')}>
+      <CatalogSection kind="size" />
+      <CatalogSection kind="wasteType" />
+      <CatalogSection kind="zone" />
+      <RulesSection />
+      <CatalogSection kind="feeType" />
+    </Screen>
+  );
+}
