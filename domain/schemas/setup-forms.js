@@ -59,7 +59,7 @@ export const workingDaysForm = z.object({
   dayStart: parsedBy(parseTimeOfDay),
   dayEnd: parsedBy(parseTimeOfDay),
   closedWeekdays: ruleFields.closedWeekdays,
-  holidays: ruleFields.holidays,
+  holidays: z.preprocess((days) => days.filter(Boolean), ruleFields.holidays),
   maxStopsPerDay: blankAs(null, number(ruleFields.maxStopsPerDay)),
 });
 

@@ -27,7 +27,13 @@ export const openInvites = (scope) =>
 export function createInvite(work, role) {
   requireSayOver(work, role);
   const expiresAt = instantAfter(work.now, INVITE_DAYS * 24 * HOUR_MS);
-  const invite = { businessId: work.business.id, role, createdAt: work.now, expiresAt };
+  const invite = {
+    businessId: work.business.id,
+    role,
+    createdBy: work.actor.userId,
+    createdAt: work.now,
+    expiresAt,
+  };
   return insertWithCode(work.db, 'invites', { column: 'code', length: INVITE_CODE_LENGTH }, invite);
 }
 
@@ -36,3 +42,7 @@ export async function withdrawInvite(work, code) {
   if (!(await withdrawal.executeTakeFirst()).numDeletedRows) throw notFound();
   return { ok: true };
 }
+
+/** An admin who is removed must not get back in with an invite that they made. */
+export const withdrawInvitesOf = (work, userId) =>
+  stillOpen(work.db.deleteFrom('invites'), work).where('createdBy', '=', userId).execute();

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { conflict } from '#domain/refusal.js';
 import { endSessions } from '../auth/sessions.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
@@ -25,7 +26,12 @@ async function erase(work, userId) {
   const businesses = db.selectFrom('memberships').select('businessId').where('userId', '=', userId);
   await db
     .updateTable('jobs')
-    .set({ customerName: ERASED_NAME, contactPhone: '', instructions: '', searchText: '' })
+    .set({
+      customerName: ERASED_NAME,
+      contactPhone: '',
+      instructions: '',
+      searchText: sql`cast("number" as text)`,
+    })
     .where('businessId', 'in', businesses)
     .where('customerId', '=', userId)
     .execute();

@@ -1,5 +1,5 @@
 import { STAFF } from '#domain/roles.js';
-import { driversQuery, profileChanges } from '#domain/schemas/accounts.js';
+import { driverParams, driversQuery, profileChanges } from '#domain/schemas/accounts.js';
 import { contactProof } from '#domain/schemas/auth.js';
 import { redeemCode } from '../auth/codes.js';
 import { businessesOf, businessView } from '../businesses/business.js';
@@ -7,6 +7,7 @@ import { transact } from '../platform/work.js';
 import { deleteAccount } from './deletion.js';
 import { listDrivers } from './drivers.js';
 import { addContact, changeProfile, loadUser, userView } from './profile.js';
+import { removeFromCrew } from './removal.js';
 
 export default async function peopleRoutes(app) {
   const signedIn = { access: 'user' };
@@ -35,4 +36,8 @@ export default async function peopleRoutes(app) {
     items: await listDrivers(await request.read(), request.query.date),
     nextCursor: null,
   }));
+
+  app.delete('/drivers/:userId', { config: staff, schema: { params: driverParams } }, (request) =>
+    request.write((work) => removeFromCrew(work, request.params.userId)),
+  );
 }

@@ -6,7 +6,7 @@ import { useFormat, useSession } from '../../hooks';
 import { useSaveRulesMutation } from '../../store/endpoints/catalog';
 import { DateField } from '../calendar';
 import { FormSheet } from '../common/FormSheet';
-import { Chip, Field, Row, Stack } from '../ui';
+import { Button, Chip, Field, IconButton, Row, Stack } from '../ui';
 import { ChipGroup, toggled } from './choices';
 
 const A_SUNDAY = '2023-01-01';
@@ -80,29 +80,33 @@ function OpenWeekdays({ form }) {
 
 function Holidays({ form, today }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { holidays } = form.values;
+  const change = (days) => form.set('holidays', days);
   return (
     <Stack gap="sm">
-      <DateField
-        label={t('setup.days.addHoliday')}
-        min={today}
-        error={form.errorOf('holidays')}
-        onChange={(day) => form.set('holidays', [...new Set([...holidays, day])].sort())}
-      />
-      {holidays.length > 0 && (
-        <Row wrap>
-          {holidays.map((day) => (
-            <Chip
-              key={day}
-              icon="x"
-              label={format.date(day)}
-              aria-label={t('setup.days.removeHoliday', { date: day })}
-              onPress={() => form.set('holidays', toggled(holidays, day))}
-            />
-          ))}
+      {holidays.map((day, index) => (
+        <Row key={index} align="flex-end">
+          <DateField
+            label={t('setup.days.holiday', { number: index + 1 })}
+            value={day}
+            min={today}
+            onChange={(chosen) => change(holidays.map((each, at) => (at === index ? chosen : each)))}
+            style={{ flex: 1 }}
+          />
+          <IconButton
+            icon="trash-2"
+            label={t('setup.days.removeHoliday', { number: index + 1 })}
+            onPress={() => change(holidays.filter((_day, at) => at !== index))}
+          />
         </Row>
-      )}
+      ))}
+      <Button
+        variant="secondary"
+        size="small"
+        icon="plus"
+        title={t('setup.days.addHoliday')}
+        onPress={() => change([...holidays, ''])}
+      />
     </Stack>
   );
 }

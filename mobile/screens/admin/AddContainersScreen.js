@@ -27,7 +27,7 @@ export default function AddContainersScreen({ navigation, route }) {
             icon="dumpster"
             title={t('reports.fleet.noSizes')}
             message={t('reports.fleet.noSizesHint')}
-            action={{ title: t('reports.fleet.addSize'), onPress: () => navigation.navigate('Sizes') }}
+            action={{ title: t('reports.fleet.addSize'), onPress: () => navigation.navigate('Pricing') }}
           />
         )}
       </QueryState>

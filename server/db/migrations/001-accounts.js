@@ -70,9 +70,11 @@ export async function up(db) {
     businessId: 'text > businesses',
     role: 'text',
     createdAt: 'text',
+    createdBy: 'text > users',
     expiresAt: 'text',
     usedAt: 'text?',
   });
+  await createIndex(db, 'invites', 'business', ['businessId', 'expiresAt']);
 
   // A business's own record of a person. One who books for themselves has their user id as its id.
   // One entered by staff has an id of its own, and a userId only while it is linked to an account.
