@@ -16,3 +16,7 @@ export const customerChanges = z
     linkBlocked: z.literal(false),
   })
   .partial();
+
+const blankAsNull = (schema) => z.preprocess((typed) => typed.trim() || null, schema.nullable());
+
+export const customerForm = z.object({ name, phone: blankAsNull(phone), email: blankAsNull(email) });

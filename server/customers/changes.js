@@ -1,4 +1,5 @@
 import { conflict, notFound, Refusal } from '#domain/refusal.js';
+import { copyToJobs } from './job-copies.js';
 import { describePerson, isEnteredByStaff, recordsOfPerson } from './people.js';
 import { customerSearchText, findCustomer, findNamedCustomer, linkCustomerRecords } from './records.js';
 
@@ -24,6 +25,9 @@ async function dropLink(work, record) {
     .where('jobId', 'in', jobIds)
     .execute();
   await updateRecords(work, [record.id], { userId: null });
+  // Word of one job is enough to make their open app reload its lists.
+  const [latest] = await jobIds.orderBy('number', 'desc').limit(1).execute();
+  if (latest) work.emit({ type: 'job.updated', jobId: latest.id, formerAccountId: record.userId });
 }
 
 async function checkPhone(work, record, phone) {
@@ -50,6 +54,7 @@ async function changeRecord(work, record, changes) {
   await updateRecords(work, [record.id], { ...changes, searchText: customerSearchText(changed) });
   // A link rests on a shared phone or email, so correcting a mistyped one ends it.
   if (entered && record.userId && !(await matchesAccount(work, changed))) await dropLink(work, record);
+  await copyToJobs(work, record, changed);
 }
 
 export async function changePerson(work, id, { taxExempt, linkBlocked, ...details }) {

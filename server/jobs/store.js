@@ -72,6 +72,9 @@ export function startJob(work, fields) {
   return job;
 }
 
+export const jobSearchText = (job) =>
+  searchableText(job.number, job.customerName, job.contactPhone, job.address);
+
 function derivedColumns(job, { now, today }) {
   const paid = paidCents(job);
   const balanceCents = billed(job) - paid;
@@ -85,7 +88,7 @@ function derivedColumns(job, { now, today }) {
     balanceCents,
     balanceSince: balanceCents > 0 ? (job.balanceSince ?? today) : null,
     paymentState: paymentStateOf(job),
-    searchText: searchableText(job.number, job.customerName, job.contactPhone, job.address),
+    searchText: jobSearchText(job),
     version: job.version + 1,
     updatedAt: now,
   };

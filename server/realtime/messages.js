@@ -17,7 +17,7 @@ function sharedBy(keyOf, build) {
   };
 }
 
-async function jobUpdated(scope, { type, jobId, formerDriverId }) {
+async function jobUpdated(scope, { type, jobId, formerDriverId, formerAccountId }) {
   const record = await loadJobRecord(scope, jobId);
   const job = sharedBy(
     ({ role, t }) => `${role}/${t.language}`,
@@ -25,7 +25,9 @@ async function jobUpdated(scope, { type, jobId, formerDriverId }) {
   );
   return (client) => {
     if (maySee(record, client)) return job(client);
-    return client.userId === formerDriverId && frame(type, { id: jobId, removed: true });
+    return (
+      [formerDriverId, formerAccountId].includes(client.userId) && frame(type, { id: jobId, removed: true })
+    );
   };
 }
 
