@@ -1,0 +1,96 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nextStop } from '#domain/job-status.js';
+import { useFormat } from '../../hooks';
+import { actionLabel, nextStaffAction, STAFF_ACTIONS } from '../../utils/staffActions';
+import { StatusPill } from '../common';
+import { Button, Card, Icon, Row, Stack, Text, Touchable } from '../ui';
+
+/** A job summary for staff, with its next action. `onAction(name, job)` also gets `open`, for a tap on the card. */
+export const JobCard = memo(function JobCard({ job, today, onAction }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const action = nextStaffAction(job);
+  const button = (name, variant) => {
+    const title = actionLabel(t, job, name);
+    return (
+      <Button
+        flex
+        size="small"
+        variant={variant}
+        icon={STAFF_ACTIONS[name].icon}
+        title={title}
+        aria-label={t('dispatch.card.actionOn', { action: title, number: job.number })}
+        onPress={() => onAction(name, job)}
+      />
+    );
+  };
+
+  return (
+    <Card testID="job-card">
+      <Touchable haptic="select" onPress={() => onAction('open', job)}>
+        <Stack gap={6}>
+          <Row justify="space-between">
+            <Text variant="caption" color="quiet" numberOfLines={1}>
+              {`#${job.number} · ${job.sizeLabel} · ${job.wasteTypeName}`}
+            </Text>
+            <StatusPill status={job.status} />
+          </Row>
+          <Row justify="space-between" align="flex-start" gap="ms">
+            <Text variant="heading" numberOfLines={2}>
+              {job.customerName}
+            </Text>
+            <Text variant="heading" style={WHOLE}>
+              {format.money(job.totalCents)}
+            </Text>
+          </Row>
+          <Fact icon="map-pin" text={job.address} />
+          <Fact icon="calendar" {...whenFact(job, today, t, format)} />
+          {job.state === 'open' && Boolean(job.driverName) && <Fact icon="truck" text={job.driverName} />}
+          {job.paymentState !== 'paid' && <Fact icon="credit-card" {...moneyFact(job, t, format)} />}
+        </Stack>
+      </Touchable>
+      {action && (
+        <Row>
+          {action === 'accept' && button('decline', 'outline')}
+          {button(action, action === 'accept' ? 'primary' : 'secondary')}
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+function whenFact(job, today, t, format) {
+  const stop = nextStop(job);
+  const range = format.dayRange(job.dropDate, job.pickupDate);
+  if (!stop || job.status === 'requested') return { text: range };
+  const date = job.nextStopDate;
+  if (date < today) return { text: t(`dispatch.card.${stop}Late`, { date }), color: 'danger' };
+  if (date === today) return { text: t(`dispatch.card.${stop}Today`), color: 'primary' };
+  return { text: t(`dispatch.card.${stop}On`, { date }) };
+}
+
+function moneyFact({ balanceCents, balanceSince, paymentState }, t, format) {
+  if (balanceCents > 0) {
+    return {
+      text: t('dispatch.money.owesSince', { cents: balanceCents, date: format.date(balanceSince) }),
+      color: 'warning',
+    };
+  }
+  if (balanceCents < 0)
+    return { text: t('dispatch.money.owedBack', { cents: -balanceCents }), color: 'warning' };
+  return { text: t(`paymentState.${paymentState}`), color: paymentState === 'failed' ? 'danger' : undefined };
+}
+
+function Fact({ icon, text, color }) {
+  return (
+    <Row>
+      <Icon name={icon} size={15} color={color ?? 'quiet'} />
+      <Text variant={color ? 'label' : 'small'} color={color ?? 'quiet'} numberOfLines={color ? 2 : 1}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const WHOLE = { flexShrink: 0 };

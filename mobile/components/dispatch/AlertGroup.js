@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { makeStyles } from '../../styles';
+import { Button, Card, Divider, Icon, MenuRow, Pill, Row, Stack, Text, Touchable } from '../ui';
+import { ALERT_LOOK, alertText } from './alertLook';
+
+const SHOWN_AT_FIRST = 3;
+
+/** The sheet that fixes a kind of alert, where one does. The others are settled on the job's screen. */
+const FIX = {
+  overdue: 'waive',
+  unassigned: 'driver',
+  weight_missing: 'weight',
+  balance_due: 'payment',
+  refund_due: 'refund',
+};
+
+/** The list that holds all of a kind. */
+const VIEW = { overdue: 'due_pickup', unassigned: 'unassigned', balance_due: 'unpaid' };
+
+export function AlertGroup({ group: { kind, count, items }, onAction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [expanded, setExpanded] = useState(false);
+  const shown = expanded ? items : items.slice(0, SHOWN_AT_FIRST);
+  const showAll = () => (VIEW[kind] ? navigation.navigate('Jobs', { view: VIEW[kind] }) : setExpanded(true));
+  const look = ALERT_LOOK[kind];
+
+  return (
+    <Card flush testID={`alerts-${kind}`}>
+      <MenuRow
+        {...look}
+        title={t(`dispatch.alert.${kind}.title`)}
+        right={<Pill tone={look.tone} label={String(count)} style={CENTRED} />}
+      />
+      {shown.map((item) => (
+        <AlertRow key={item.key} kind={kind} item={item} onAction={onAction} />
+      ))}
+      {count > shown.length && !expanded && (
+        <>
+          <Divider />
+          <Button
+            size="small"
+            variant="ghost"
+            title={t('dispatch.home.showAll', { total: count })}
+            onPress={showAll}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function AlertRow({ kind, item, onAction }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const job = { id: item.jobId };
+  const fix = kind === 'overdue' && item.lateDays === 0 ? null : FIX[kind];
+  const fixTitle = fix && t(`dispatch.fix.${fix}`);
+
+  return (
+    <Row style={styles.row}>
+      <Touchable haptic="select" onPress={() => onAction('open', job)} style={styles.words}>
+        <Stack flex gap={1}>
+          <Text variant="label" numberOfLines={1}>{`#${item.number} · ${item.customerName}`}</Text>
+          <Text variant="small" color="quiet" numberOfLines={2}>
+            {alertText(t, kind, item)}
+          </Text>
+        </Stack>
+        {!fix && <Icon name="chevron-right" color="quiet" />}
+      </Touchable>
+      {fix && (
+        <Button
+          size="small"
+          variant="secondary"
+          title={fixTitle}
+          aria-label={t('dispatch.card.actionOn', { action: fixTitle, number: item.number })}
+          onPress={() => onAction(fix === 'waive' ? 'waiveNow' : fix, job)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const CENTRED = { alignSelf: 'center' };
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  row: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+}));

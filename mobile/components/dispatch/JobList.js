@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { useSession } from '../../hooks';
+import { JobCard } from '../cards/JobCard';
+import { List } from '../common';
+import { useJobActions } from './useJobActions';
+
+/** Pages of job cards, with the sheets that their buttons open. Props go to the List. */
+export function JobList(props) {
+  const { today } = useSession().business;
+  const { run, sheet } = useJobActions();
+  const renderItem = useCallback(
+    ({ item }) => <JobCard job={item} today={today} onAction={run} />,
+    [run, today],
+  );
+  return (
+    <>
+      <List renderItem={renderItem} {...props} />
+      {sheet}
+    </>
+  );
+}

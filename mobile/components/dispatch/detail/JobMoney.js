@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks';
+import { PriceLines } from '../../payment/PriceLines';
+import { Card, Divider, Row, Section, Stack, Text, ValueRow } from '../../ui';
+
+/** The price as quoted, what has changed since, and each payment. */
+export function JobMoney({ job }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { quote, totalCents, paidCents, balanceCents, payments } = job;
+  const changeCents = totalCents - quote.totalCents;
+  return (
+    <Section title={t('dispatch.money.title')}>
+      <Card>
+        <PriceLines
+          quote={quote}
+          taxRatePct={job.prices.taxRatePct}
+          totalLabel={changeCents ? t('dispatch.money.quoted') : undefined}
+        />
+        {changeCents !== 0 && (
+          <>
+            <ValueRow
+              label={t(changeCents > 0 ? 'dispatch.money.extras' : 'dispatch.money.credits')}
+              value={money(changeCents)}
+            />
+            <ValueRow strong label={t('dispatch.money.total')} value={money(totalCents)} />
+          </>
+        )}
+        <ValueRow label={t('dispatch.money.paid')} value={money(paidCents)} />
+        {balanceCents !== 0 && (
+          <ValueRow
+            strong
+            color="warning"
+            label={t(balanceCents > 0 ? 'paymentState.balance_due' : 'paymentState.refund_due')}
+            value={money(Math.abs(balanceCents))}
+          />
+        )}
+        {payments.length > 0 && <Divider />}
+        {payments.map((payment) => (
+          <PaymentLine key={payment.id} payment={payment} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function PaymentLine({ payment: { kind, state, method, brand, last4, test, amountCents, at } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const refund = kind === 'refund';
+  const source = last4 ? `${brand} •••• ${last4}` : t(`dispatch.method.${method}`);
+  const what = t(`dispatch.money.${refund ? 'refund' : 'payment'}.${state}`);
+  return (
+    <Row align="flex-start" gap="ms">
+      <Stack flex gap={0}>
+        <Text variant="label" color={state === 'failed' ? 'danger' : 'text'}>{`${what} · ${source}`}</Text>
+        <Text variant="small" color="quiet">
+          {[format.dateTime(at), test && t('dispatch.money.test')].filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <Text variant="label" color={state === 'paid' ? 'text' : 'quiet'}>
+        {format.money(refund ? -amountCents : amountCents)}
+      </Text>
+    </Row>
+  );
+}

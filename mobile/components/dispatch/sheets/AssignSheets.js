@@ -1,0 +1,130 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { later } from '#domain/dates.js';
+import { nextStop } from '#domain/job-status.js';
+import { useSession } from '../../../hooks';
+import { toast } from '../../../services/toast';
+import { useListContainersQuery } from '../../../store/endpoints/containers';
+import { useJobActionMutation } from '../../../store/endpoints/jobs';
+import { useListDriversQuery } from '../../../store/endpoints/people';
+import { QueryState } from '../../common';
+import { Button, Icon, Menu, MenuRow, Notice, Sheet, Skeleton, Text } from '../../ui';
+
+/** One tap on a row assigns it. `rowsOf(data)` gives `{key, body, chosen, done}` and a MenuRow's props. */
+function AssignSheet({ job, sheet, title, hint, query, rowsOf, release }) {
+  const [send, { isLoading, error, originalArgs }] = useJobActionMutation();
+
+  async function assign({ body, done }) {
+    const { data } = await send({ id: job.id, action: 'assign', body });
+    if (!data) return;
+    toast.success(done);
+    sheet.onClose();
+  }
+
+  const footer = (error || release) && (
+    <>
+      <Notice tone="danger" message={error?.message} />
+      {release && (
+        <Button variant="ghost" title={release.title} disabled={isLoading} onPress={() => assign(release)} />
+      )}
+    </>
+  );
+  const mark = ({ body, chosen }) => {
+    const sending = isLoading && JSON.stringify(body) === JSON.stringify(originalArgs.body);
+    if (sending) return <ActivityIndicator />;
+    return chosen ? <Icon name="check" color="primary" /> : undefined;
+  };
+
+  return (
+    <Sheet {...sheet} title={title} footer={footer}>
+      {Boolean(hint) && <Text variant="label">{hint}</Text>}
+      <QueryState query={query} skeleton={<Skeleton height={130} />}>
+        {(data) => (
+          <Menu>
+            {rowsOf(data).map(({ key, body, chosen, done, ...row }) => (
+              <MenuRow
+                key={key}
+                {...row}
+                aria-current={chosen}
+                disabled={isLoading}
+                right={mark({ body, chosen })}
+                onPress={() => (chosen ? sheet.onClose() : assign({ body, done }))}
+              />
+            ))}
+          </Menu>
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+export function DriverSheet({ job, sheet }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const date = later(job.today, job.nextStopDate);
+  const stop = nextStop(job);
+  const isMe = (driver) => driver.userId === user.id;
+
+  const row = (driver) => ({
+    key: driver.userId,
+    icon: isMe(driver) ? 'user' : 'truck',
+    title: isMe(driver) ? t('dispatch.assign.me', { name: driver.name }) : driver.name,
+    subtitle: t('dispatch.assign.stops', { count: driver.stops }),
+    chosen: driver.userId === job.driverId,
+    body: { driverId: driver.userId },
+    done: t('dispatch.assign.driverDone', { name: driver.name, number: job.number }),
+  });
+  const release = {
+    title: t('dispatch.assign.unassign'),
+    body: { driverId: null },
+    done: t('dispatch.assign.unassigned'),
+  };
+
+  return (
+    <AssignSheet
+      job={job}
+      sheet={sheet}
+      title={t('dispatch.action.driver')}
+      hint={stop && t(`dispatch.card.${stop}On`, { date })}
+      query={useListDriversQuery(date)}
+      rowsOf={(drivers) => [...drivers.filter(isMe), ...drivers.filter((driver) => !isMe(driver))].map(row)}
+      release={job.driverId && release}
+    />
+  );
+}
+
+export function ContainerSheet({ job, sheet }) {
+  const { t } = useTranslation();
+  const usable = ({ sizeId, state }) =>
+    sizeId === job.sizeId && state !== 'retired' && state !== 'maintenance';
+
+  function whereIs({ state, currentJobId, currentJobNumber: number, dropDate, pickupDate }) {
+    if (currentJobId === job.id) return t('dispatch.assign.container.thisJob');
+    return t(`dispatch.assign.container.${state}`, { number, dropDate, pickupDate });
+  }
+  const row = (container) => ({
+    key: container.id,
+    icon: 'dumpster',
+    tone: container.state === 'available' || container.id === job.containerId ? 'success' : 'neutral',
+    title: container.code,
+    subtitle: whereIs(container),
+    chosen: container.id === job.containerId,
+    body: { containerId: container.id },
+    done: t('dispatch.assign.containerDone', { code: container.code, number: job.number }),
+  });
+
+  return (
+    <AssignSheet
+      job={job}
+      sheet={sheet}
+      title={t('dispatch.action.container')}
+      hint={t('dispatch.assign.needed', {
+        size: job.sizeLabel,
+        dropDate: job.dropDate,
+        pickupDate: job.pickupDate,
+      })}
+      query={useListContainersQuery()}
+      rowsOf={({ items }) => items.filter(usable).map(row)}
+    />
+  );
+}

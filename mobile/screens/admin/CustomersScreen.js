@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, List, Screen } from '../../components/common';
+import { Card, MenuRow, Pill, SearchField } from '../../components/ui';
+import { useDebounced, useFormat } from '../../hooks';
+import { useListCustomersInfiniteQuery } from '../../store/endpoints/customers';
+
+export default function CustomersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed.trim());
+  const customers = useListCustomersInfiniteQuery({ q });
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('dispatch.customers.title')}
+      header={<SearchField label={t('dispatch.customers.search')} value={typed} onChangeText={setTyped} />}
+    >
+      <List
+        query={customers}
+        renderItem={({ item }) => (
+          <CustomerRow
+            customer={item}
+            onPress={() => navigation.navigate('CustomerDetail', { id: item.id })}
+          />
+        )}
+        empty={
+          q ? (
+            <EmptyState
+              icon="search"
+              title={t('dispatch.customers.noMatch')}
+              message={t('dispatch.customers.noMatchHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="users"
+              title={t('dispatch.customers.empty')}
+              message={t('dispatch.customers.emptyHint')}
+              action={{
+                title: t('dispatch.jobs.new'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('Booking'),
+              }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function CustomerRow({ customer: { name, phone, email, balanceCents }, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const owes = (
+    <Pill tone="warning" label={t('dispatch.money.owes', { cents: balanceCents })} style={CENTRED} />
+  );
+  return (
+    <Card flush>
+      <MenuRow
+        title={name}
+        subtitle={phone ? format.phone(phone) : email}
+        right={balanceCents > 0 ? owes : undefined}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+const CENTRED = { alignSelf: 'center' };

@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { JobCard } from '../../components/cards/JobCard';
+import { EmptyState, QueryState, Screen } from '../../components/common';
+import { AlertGroup } from '../../components/dispatch/AlertGroup';
+import { Figures } from '../../components/dispatch/Figures';
+import { HomeCounts } from '../../components/dispatch/HomeCounts';
+import { useJobActions } from '../../components/dispatch/useJobActions';
+import { Bell } from '../../components/notifications/Bell';
+import { SetupChecklist } from '../../components/setup/SetupChecklist';
+import { Button, Row, Section } from '../../components/ui';
+import { useFormat, useSession } from '../../hooks';
+import { useGetHomeQuery } from '../../store/endpoints/home';
+
+export default function HomeScreen({ navigation }) {
+  const { business } = useSession();
+  const format = useFormat();
+  const home = useGetHomeQuery();
+  const { run, sheet } = useJobActions();
+  return (
+    <Screen
+      title={business.name}
+      subtitle={format.day(home.data?.today ?? business.today)}
+      right={<Bell />}
+      header={<HomeCounts counts={home.data?.counts} />}
+      onRefresh={home.refetch}
+    >
+      {home.data && <SetupChecklist booked={home.data.booked} />}
+      <QueryState query={home}>
+        {(data) => <Today home={data} navigation={navigation} onAction={run} />}
+      </QueryState>
+      {sheet}
+    </Screen>
+  );
+}
+
+function Today({
+  home: { today, booked, counts, revenue, requests, alerts, ownStops },
+  navigation,
+  onAction,
+}) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const allRequests = counts.new > requests.length && (
+    <Button
+      size="small"
+      variant="ghost"
+      title={t('dispatch.home.showAll', { total: counts.new })}
+      onPress={() => navigation.navigate('Jobs', { view: 'new' })}
+    />
+  );
+
+  return (
+    <>
+      <Figures
+        figures={[
+          { label: t('dispatch.home.revenueToday'), value: money(revenue.todayCents) },
+          { label: t('dispatch.home.revenueMonth'), value: money(revenue.monthCents) },
+        ]}
+        onPress={() => navigation.navigate('Analytics')}
+      />
+      <Row align="stretch">
+        <Button
+          flex
+          size="small"
+          variant="secondary"
+          icon="plus"
+          title={t('dispatch.jobs.new')}
+          onPress={() => navigation.navigate('Booking')}
+        />
+        <Button
+          flex
+          size="small"
+          variant="secondary"
+          icon="navigation"
+          title={ownStops > 0 ? t('dispatch.home.myStops', { count: ownStops }) : t('dispatch.home.myRoute')}
+          onPress={() => navigation.navigate('Route')}
+        />
+      </Row>
+      {requests.length > 0 && (
+        <Section title={t('dispatch.home.requests')} action={allRequests}>
+          {requests.map((job) => (
+            <JobCard key={job.id} job={job} today={today} onAction={onAction} />
+          ))}
+        </Section>
+      )}
+      {alerts.length > 0 && (
+        <Section title={t('dispatch.home.alerts')}>
+          {alerts.map((group) => (
+            <AlertGroup key={group.kind} group={group} onAction={onAction} />
+          ))}
+        </Section>
+      )}
+      {booked && requests.length + alerts.length === 0 && (
+        <EmptyState
+          icon="check-circle"
+          title={t('dispatch.home.calm')}
+          message={t('dispatch.home.calmHint')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen, StatusPill } from '../../components/common';
+import { ContactButtons } from '../../components/dispatch/ContactButtons';
+import { JobFacts } from '../../components/dispatch/detail/JobFacts';
+import { JobFooter } from '../../components/dispatch/detail/JobFooter';
+import { JobMoney } from '../../components/dispatch/detail/JobMoney';
+import { JobNotices } from '../../components/dispatch/detail/JobNotices';
+import { JobSite } from '../../components/dispatch/detail/JobSite';
+import { JobTerms } from '../../components/dispatch/detail/JobTerms';
+import { PaymentPill } from '../../components/dispatch/PaymentPill';
+import { useJobActions } from '../../components/dispatch/useJobActions';
+import { DocumentList } from '../../components/documents/DocumentList';
+import { Timeline } from '../../components/jobs/Timeline';
+import { Row, Section } from '../../components/ui';
+import { useGetJobQuery } from '../../store/endpoints/jobs';
+
+export default function JobDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useGetJobQuery(route.params.id);
+  const job = query.currentData;
+  const { run, sheet } = useJobActions();
+  const part = { job, onAction: run };
+
+  return (
+    <Screen
+      title={job ? t('dispatch.job.title', { number: job.number }) : t('dispatch.job.loading')}
+      subtitle={job?.customerName}
+      right={job && <ContactButtons name={job.customerName} phone={job.contactPhone} />}
+      footer={job && <JobFooter {...part} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={{ ...query, data: job }}>
+        {() => (
+          <>
+            <Row wrap testID="job-state">
+              <StatusPill status={job.status} />
+              <PaymentPill state={job.paymentState} />
+            </Row>
+            <JobNotices {...part} />
+            <JobSite {...part} />
+            <JobFacts {...part} />
+            <JobMoney job={job} />
+            <Section title={t('dispatch.job.documents')}>
+              <DocumentList job={job} />
+            </Section>
+            <Section title={t('dispatch.job.timeline')}>
+              <Timeline job={job} />
+            </Section>
+            <JobTerms terms={job.terms} />
+          </>
+        )}
+      </QueryState>
+      {sheet}
+    </Screen>
+  );
+}
