@@ -34,3 +34,9 @@ export function isActionOpen(job, action) {
 }
 
 export const canDo = (job, role, action) => mayEver(role, action) && isActionOpen(job, action);
+
+/** What a card would be asked for now: a request's whole total, or else the balance. */
+export function amountDue(job) {
+  if (!isActionOpen(job, 'pay')) return 0;
+  return job.status === 'requested' ? job.totalCents : job.balanceCents;
+}

@@ -1,11 +1,7 @@
 import { addDays } from '#domain/dates.js';
-import { canDo, isActionOpen } from '#domain/job-actions.js';
+import { amountDue, canDo } from '#domain/job-actions.js';
 
-/** What a card would be asked for now: a request's whole total, or else the balance. */
-export function amountDue(job) {
-  if (!isActionOpen(job, 'pay')) return 0;
-  return job.status === 'requested' ? job.totalCents : job.balanceCents;
-}
+export { amountDue };
 
 /** How a card payment went, from the job that came back: `paid`, `held`, `processing` or `declined`. */
 export function paymentOutcome(job) {

@@ -1,21 +1,11 @@
 import { addressKey } from '#domain/address.js';
 import { sumOf } from '#domain/money.js';
 import { pinOf } from '#domain/pin.js';
-import { Refusal } from '#domain/refusal.js';
-import { zoneForZip } from '../catalog/queries.js';
+import { locate } from '../booking/price.js';
 import { savedAddresses } from './saved.js';
-import { zipCentre, zipOf, zipTown } from './zips.js';
+import { zipCentre, zipTown } from './zips.js';
 
 const ZIPS_AVERAGED = 8;
-
-/** The ZIP of an address and the zone that serves it, or the refusal. */
-export async function servedZone(scope, address) {
-  const zip = zipOf(address);
-  if (!zip) throw new Refusal('zip_missing', { field: 'address' });
-  const zone = await zoneForZip(scope, zip);
-  if (!zone) throw new Refusal('zip_not_served', { field: 'address', params: { zip } });
-  return { zip, zone };
-}
 
 /** The middle of the zone's ZIPs. In a long list, those numbered nearest to `zip` stand for it. */
 async function zoneCentre({ db, business }, zone, zip) {
@@ -36,7 +26,7 @@ async function zoneCentre({ db, business }, zone, zip) {
 
 /** Where the pin starts for an address, and what delivery there adds to the price. */
 export async function geocode(scope, { address, customerId }) {
-  const { zip, zone } = await servedZone(scope, address);
+  const { zip, zone } = await locate(scope, address);
   const centre = zipCentre(zip);
   const key = addressKey(address);
   const saved = (await savedAddresses(scope, customerId)).find((place) => addressKey(place.address) === key);

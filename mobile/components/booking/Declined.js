@@ -55,7 +55,7 @@ export function Declined({ checkout, onOpen, onRebook }) {
   );
 }
 
-function TimeLeft({ payBy, onLapse }) {
+export function TimeLeft({ payBy, onLapse }) {
   const { t } = useTranslation();
   const seconds = useCountdown(payBy);
   const lapsed = seconds === 0;

@@ -20,9 +20,8 @@ export function QuoteStep({ flow }) {
             <Summary flow={flow} />
           </Section>
           <RentalTerms
-            prices={{ lateCancelFeeCents: offer.rules.lateCancelFeeCents, ...quote.prices }}
+            prices={quote.prices}
             freeCancelUntil={quote.freeCancelUntil}
-            feeTypes={offer.feeTypes}
             terms={offer.rules.terms}
             bannedItems={offer.rules.bannedItems}
           />

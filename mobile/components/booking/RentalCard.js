@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { Card, Divider, IconTile, Row, Stack, Text, ValueRow } from '../ui';
 
-/** A rental in three lines, over the amount at stake. `rental` is a job, or has the same fields. */
-export function RentalCard({ rental, cents, label }) {
+/** A rental in three lines, over its `children` or the amount at stake. `rental` is a job, or has the same fields. */
+export function RentalCard({ rental, cents, label, children }) {
   const { t } = useTranslation();
   const { money, shortDay } = useFormat();
   return (
@@ -22,7 +22,7 @@ export function RentalCard({ rental, cents, label }) {
         </Stack>
       </Row>
       <Divider />
-      <ValueRow strong label={label ?? t('payment.total')} value={money(cents)} />
+      {children ?? <ValueRow strong label={label ?? t('payment.total')} value={money(cents)} />}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks';
 import { Card, Divider, Notice, Section, Text, ValueRow } from '../ui';
 
 /** What could be charged later, and what the hauler asks, shown before any payment. */
-export function RentalTerms({ prices, feeTypes, freeCancelUntil, terms, bannedItems }) {
+export function RentalTerms({ prices, freeCancelUntil, terms, bannedItems }) {
   const { t } = useTranslation();
   const { money, dateTime } = useFormat();
   const tons = t('booking.tons', { count: poundsToTons(prices.includedPounds) });
@@ -26,8 +26,8 @@ export function RentalTerms({ prices, feeTypes, freeCancelUntil, terms, bannedIt
         <Card>
           <ValueRow label={t('booking.terms.extraDay')} value={money(prices.extraDayCents)} />
           <ValueRow label={t('booking.terms.extraTon', { tons })} value={money(prices.overagePerTonCents)} />
-          {feeTypes.length > 0 && <Divider />}
-          {feeTypes.map(({ id, label, cents }) => (
+          {prices.feeList.length > 0 && <Divider />}
+          {prices.feeList.map(({ id, label, cents }) => (
             <ValueRow key={id} label={label} value={money(cents)} />
           ))}
         </Card>

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { RentalCard } from '../booking/RentalCard';
+import { EmptyState, Screen } from '../common';
+import { PinMap } from '../map';
+import { Button, Notice } from '../ui';
+
+const LOOKS = {
+  processing: { icon: 'clock', tone: 'info' },
+  direct: { icon: 'dollar-sign', tone: 'info' },
+  cancelled: { icon: 'x-circle', tone: 'neutral' },
+  held: { icon: 'check', tone: 'success' },
+  paid: { icon: 'check', tone: 'success' },
+};
+
+function outcomeOf({ paymentState, dueCents, state }) {
+  if (paymentState === 'processing') return 'processing';
+  if (dueCents > 0) return 'direct';
+  if (state === 'cancelled') return 'cancelled';
+  return paymentState === 'authorized' ? 'held' : 'paid';
+}
+
+/** Where the order stands when the link has nothing more to ask. */
+export function LinkOutcome({ link, testPayments, onMovePin, onRefresh }) {
+  const { t } = useTranslation();
+  const outcome = outcomeOf(link);
+  const words = { business: link.business.name, cents: link.dueCents || link.bill.totalCents };
+  return (
+    <Screen
+      title={t('booking.done.number', { number: link.number })}
+      subtitle={link.business.name}
+      onRefresh={onRefresh}
+    >
+      <EmptyState
+        {...LOOKS[outcome]}
+        title={t(`booking.link.${outcome}.title`, words)}
+        message={t(`booking.link.${outcome}.hint`, words)}
+      />
+      {testPayments && LOOKS[outcome].tone === 'success' && (
+        <Notice tone="warning" icon="info" title={t('payment.test')} />
+      )}
+      {outcome !== 'cancelled' && <RentalCard rental={link} cents={link.bill.totalCents} />}
+      {link.pin && (
+        <>
+          <PinMap pin={link.pin} />
+          <Button variant="secondary" icon="map-pin" title={t('booking.link.movePin')} onPress={onMovePin} />
+        </>
+      )}
+    </Screen>
+  );
+}

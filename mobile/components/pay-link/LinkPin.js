@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pinOf } from '#domain/pin.js';
+import { useActOnPayLinkMutation } from '../../store/endpoints/payLinks';
+import { Screen } from '../common';
+import { PinEditor } from '../map';
+import { Button, Notice, Text } from '../ui';
+
+export function LinkPin({ token, link, onDone }) {
+  const { t } = useTranslation();
+  const [pin, setPin] = useState(link.pin);
+  const [send, { error, isLoading }] = useActOnPayLinkMutation();
+
+  async function confirm() {
+    const { data } = await send({ token, action: 'pin', body: pinOf(pin) });
+    if (data) onDone();
+  }
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={error?.message} />
+      <Button title={t('booking.pin.confirm')} busy={isLoading} onPress={confirm} />
+    </>
+  );
+  return (
+    <Screen title={t('booking.pin.title')} subtitle={link.business.name} footer={footer}>
+      <Text>
+        {t('booking.link.pinIntro', { size: link.sizeLabel, address: link.address, date: link.dropDate })}
+      </Text>
+      <PinEditor pin={pin} centre={link.centre} onChange={setPin} />
+    </Screen>
+  );
+}

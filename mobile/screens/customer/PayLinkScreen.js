@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isApproximate } from '#domain/pin.js';
+import { EmptyState, QueryState, Screen } from '../../components/common';
+import { LinkOutcome } from '../../components/pay-link/LinkOutcome';
+import { LinkPayment } from '../../components/pay-link/LinkPayment';
+import { LinkPin } from '../../components/pay-link/LinkPin';
+import { useGetPayLinkQuery } from '../../store/endpoints/payLinks';
+import { useGetConfigQuery } from '../../store/endpoints/session';
+
+/** One job, for a phone customer with no account: confirm the pin, then pay. */
+export default function PayLinkScreen({ route }) {
+  const { t } = useTranslation();
+  const { token } = route.params;
+  const linkQuery = useGetPayLinkQuery(token);
+  const configQuery = useGetConfigQuery();
+  const ended = linkQuery.error?.status === 404;
+  const link = linkQuery.currentData;
+
+  if (link && configQuery.data && !ended) {
+    return (
+      <OpenLink
+        key={token}
+        token={token}
+        link={link}
+        config={configQuery.data}
+        onRefresh={linkQuery.refetch}
+      />
+    );
+  }
+  return (
+    <Screen title={t('booking.link.title')}>
+      {ended ? (
+        <EmptyState
+          icon="link"
+          tone="warning"
+          title={t('booking.link.ended')}
+          message={linkQuery.error.message}
+        />
+      ) : (
+        <QueryState query={link ? configQuery : linkQuery}>{() => null}</QueryState>
+      )}
+    </Screen>
+  );
+}
+
+function OpenLink({ token, link, config, onRefresh }) {
+  const payable = config.cards && link.dueCents > 0 && link.paymentState !== 'processing';
+  const [placing, setPlacing] = useState(Boolean(link.pin) && (link.dueCents > 0 || isApproximate(link.pin)));
+  const movePin = link.pin ? () => setPlacing(true) : undefined;
+
+  if (placing && link.pin) return <LinkPin token={token} link={link} onDone={() => setPlacing(false)} />;
+  if (payable) return <LinkPayment token={token} link={link} onBack={movePin} onLapse={onRefresh} />;
+  return (
+    <LinkOutcome link={link} testPayments={config.testPayments} onMovePin={movePin} onRefresh={onRefresh} />
+  );
+}

@@ -1,0 +1,42 @@
+import { amountDue } from '#domain/job-actions.js';
+import { billed, liveInvoices } from '#domain/ledger.js';
+import { mayMovePin } from '#domain/pay-link.js';
+import { pinOf } from '#domain/pin.js';
+import { quoteRental } from '#domain/quote.js';
+import { zipCentre } from '../geocode/zips.js';
+import { presentQuote } from '../jobs/present.js';
+import { loadJobRecord } from '../jobs/queries.js';
+
+/** A request's quote, or else all that stands invoiced, less its credits. */
+function billOf(job) {
+  if (job.status === 'requested') return quoteRental(job);
+  const live = liveInvoices(job).map(({ id }) => id);
+  const lines = job.invoices
+    .filter(({ id, invoiceId }) => live.includes(invoiceId ?? id))
+    .flatMap(({ lines: saved, invoiceId }) =>
+      JSON.parse(saved).map((line) => ({ ...line, cents: invoiceId ? -line.cents : line.cents })),
+    );
+  const totals = ['subtotalCents', 'taxCents', 'totalCents'].map((key) => [key, billed(job, key)]);
+  return { lines, ...Object.fromEntries(totals) };
+}
+
+/** What whoever holds the link may see. It leaves out the customer's name, phone, instructions and cards. */
+export async function viewLink(scope, { jobId, expiresAt }, t) {
+  const job = await loadJobRecord(scope, jobId);
+  const { number, status, state, sizeLabel, wasteTypeName, dropDate, pickupDate, address } = job;
+  const { paymentState, paidCents, payBy, terms, freeCancelUntil } = job;
+  const { extraDayCents, includedPounds, overagePerTonCents, lateCancelFeeCents, taxRatePct, feeList } =
+    job.prices;
+  const beforeDrop = mayMovePin(job);
+  return {
+    business: { name: scope.business.name, phone: scope.business.phone },
+    ...{ number, status, state, sizeLabel, wasteTypeName, dropDate, pickupDate, address },
+    pin: beforeDrop ? pinOf(job) : null,
+    centre: beforeDrop ? zipCentre(job.zip) : null,
+    bill: presentQuote(billOf(job), t),
+    dueCents: amountDue(job),
+    ...{ paymentState, paidCents, payBy, terms, expiresAt },
+    freeCancelUntil: beforeDrop && freeCancelUntil > scope.now ? freeCancelUntil : null,
+    prices: { extraDayCents, includedPounds, overagePerTonCents, lateCancelFeeCents, taxRatePct, feeList },
+  };
+}
