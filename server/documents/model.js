@@ -64,7 +64,8 @@ function describeReceipt(t, job, payment) {
   const { amountCents, taxCents, method, brand, last4 } = payment;
   const refunded = job.payments.find(({ id }) => id === payment.refundOfId);
   const invoice = job.invoices.find(({ id }) => id === payment.invoiceId) ?? job.invoices[0];
-  const isForInvoice = Boolean(payment.invoiceId) || payment.kind === 'charge';
+  // One payment can settle several invoices, and then names none.
+  const isForInvoice = Boolean(payment.invoiceId) && amountCents <= invoice.totalCents;
   const isWhole = isForInvoice && invoice.totalCents === amountCents;
   const sums = isWhole
     ? invoice

@@ -26,4 +26,5 @@ export function Countdown({ until }) {
   );
 }
 
-const STEADY = { fontVariant: ['tabular-nums'] };
+// In line with the words of the Notice that holds it.
+const STEADY = { marginLeft: 28, fontVariant: ['tabular-nums'] };

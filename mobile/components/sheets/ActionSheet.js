@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../services/toast';
 import { Button, Notice, Sheet, Skeleton } from '../ui';
@@ -33,6 +34,8 @@ export function ActionSheet({
   const { t } = useTranslation();
   const state = useJobAction({ job, action, input: body, schema });
   const { preview, previewing, refusal, busy } = state;
+  // New figures load in the space of the last ones, so that the sheet doesn't move under a finger.
+  const [height, setHeight] = useState(56);
 
   async function confirm() {
     const changed = await state.run();
@@ -59,8 +62,10 @@ export function ActionSheet({
   return (
     <Sheet {...sheet} footer={footer}>
       {typeof children === 'function' ? children(state) : children}
-      {preview && <MoneyMoves preview={preview} />}
-      {previewing && <Skeleton height={56} />}
+      {preview && (
+        <MoneyMoves preview={preview} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />
+      )}
+      {previewing && <Skeleton height={height} />}
     </Sheet>
   );
 }
