@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 
 const pathsOf = (routes) =>
   Object.fromEntries(routes.filter(({ path }) => path).map(({ name, path }) => [name, path]));
@@ -27,8 +27,11 @@ export function linkingFor({ tabs, stack, first }) {
     subscribe: () => () => {},
     getStateFromPath: (fullPath) => {
       const path = fullPath.replace(/^\/app\b/, '');
-      return path === '/' ? { routes: [{ name: first }] } : getStateFromPath(path, config);
+      const state = path === '/' ? { routes: [{ name: first }] } : getStateFromPath(path, config);
+      // Left in place, this would go into the address bar as it is, without "/app".
+      if (state) delete findFocusedRoute(state).path;
+      return state;
     },
-    getPathFromState: (state) => `/app${getPathFromState(state, config).replace(/^\/app\b/, '')}`,
+    getPathFromState: (state) => `/app${getPathFromState(state, config)}`,
   };
 }
