@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { dollars } from './csv.js';
 import { paymentsMoved, signedNet, signedTax } from './revenue.js';
 
-const ORDER = sql`"paidDate", "payments"."at", "payments"."id"`;
+const ORDER = sql`"paidDate", "payments"."at", "jobs"."number", "payments"."position"`;
 
 // A refund stands against the invoice of the payment that it returns.
 const invoiceId = sql`coalesce(
@@ -15,11 +15,11 @@ export const paymentsReport = {
     paymentsMoved(scope, last?.paidDate ?? from, to)
       .innerJoin('jobs', 'jobs.id', 'payments.jobId')
       .leftJoin('invoices', (join) => join.on('invoices.id', '=', invoiceId))
-      .select(['payments.id', 'payments.at', 'paidDate', 'kind', 'method', 'test', 'customerName'])
+      .select(['payments.position', 'payments.at', 'paidDate', 'kind', 'method', 'test', 'customerName'])
       .select(['jobs.number as jobNumber', 'invoices.number as invoiceNumber'])
       .select([signedNet.as('netCents'), signedTax.as('taxCents')])
       .$if(Boolean(last), (query) =>
-        query.where(sql`(${ORDER}) > (${last.paidDate}, ${last.at}, ${last.id})`),
+        query.where(sql`(${ORDER}) > (${last.paidDate}, ${last.at}, ${last.jobNumber}, ${last.position})`),
       )
       .orderBy(ORDER),
   columns: {

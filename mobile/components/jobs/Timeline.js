@@ -19,7 +19,7 @@ const LOOK_OF_KIND = [
   [/swap/, { icon: 'repeat', tone: 'neutral' }],
 ];
 
-function lookOf({ kind, fromStatus, toStatus }) {
+export function lookOf({ kind, fromStatus, toStatus }) {
   const own = LOOK_OF_KIND.find(([kinds]) => kinds.test(kind))?.[1];
   return own ?? (fromStatus === toStatus ? { icon: 'edit-3', tone: 'neutral' } : STATUS_LOOK[toStatus]);
 }

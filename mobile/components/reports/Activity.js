@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
-import { STATUS_LOOK } from '../common';
+import { lookOf } from '../jobs/Timeline';
 import { Menu, MenuRow, Section } from '../ui';
 
 export function Activity({ events }) {
@@ -15,7 +15,7 @@ export function Activity({ events }) {
         {events.map((event) => (
           <MenuRow
             key={event.id}
-            {...STATUS_LOOK[event.toStatus]}
+            {...lookOf(event)}
             title={event.text}
             subtitle={`#${event.jobNumber} · ${event.customerName}\n${format.dateTime(event.at)}`}
             onPress={() => navigation.navigate('JobDetail', { id: event.jobId })}

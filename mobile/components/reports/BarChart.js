@@ -15,7 +15,7 @@ const DATE_WIDTH = 54;
 const WIDEST_BAR = 40;
 const MOST_BARS_READ_ALOUD = 62;
 // A browser gives SVG text a serif face.
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
 
 const widthOf = (labels) => Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH;
 

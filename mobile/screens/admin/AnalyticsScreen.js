@@ -15,7 +15,7 @@ import { useGetAnalyticsQuery } from '../../store/endpoints/reports';
 const nothingHappened = ({ orders, revenueCents, containerDaysOut, activity }) =>
   !orders && !revenueCents && !containerDaysOut && activity.length === 0;
 
-export default function AnalyticsScreen() {
+export default function AnalyticsScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { business } = useSession();
@@ -49,6 +49,11 @@ export default function AnalyticsScreen() {
             icon="bar-chart-2"
             title={t('reports.analytics.empty')}
             message={t('reports.analytics.emptyHint')}
+            action={{
+              title: t('dispatch.jobs.shareCode'),
+              icon: 'share-2',
+              onPress: () => navigation.navigate('ShareCode'),
+            }}
           />
         }
       >
