@@ -10,12 +10,19 @@ export function ledgerProvider() {
   const answers = new Map();
   const faults = { authorize: [], capture: [], refund: [] };
 
+  // A processor refuses to release a hold only when it has already lapsed.
+  function decline(call, { paymentId }) {
+    const payment = payments.get(paymentId);
+    if (call === 'refund' && payment.state === 'held') payment.state = 'lapsed';
+    return { approved: false };
+  }
+
   const once = (call, act) => async (request) => {
     const fault = faults[call].shift();
     if (fault === 'error') throw new Error('The processor is down.');
     if (fault === 'hang') return new Promise(() => {});
     const key = request.idempotencyKey;
-    if (!answers.has(key)) answers.set(key, fault === 'decline' ? { approved: false } : act(request));
+    if (!answers.has(key)) answers.set(key, fault === 'decline' ? decline(call, request) : act(request));
     if (fault === 'lose_reply') throw new Error('The reply was lost.');
     return answers.get(key);
   };
