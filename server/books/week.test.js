@@ -124,10 +124,9 @@ test("a two-truck hauler's week balances to the cent, with every container where
   const swap = await act(customer, swapped, 'swap', { date: day(2), pickupDate: day(8) });
   await act(owner, cash, 'pay', { method: 'check', amountCents: 20_000 });
   const { link } = await owner.post(`/jobs/${linked.id}/pay-link`);
-  await server.anonymous.post(`/pay/${link.split('/').at(-1)}/pay`, {
-    card: GOOD_CARD,
-    expectedTotalCents: linked.totalCents,
-  });
+  const payPage = `/pay-links/${link.split('/').at(-1)}`;
+  const payment = await server.anonymous.post(`${payPage}/cards`, GOOD_CARD);
+  await server.anonymous.post(`${payPage}/pay`, { ...payment, expectedCents: linked.totalCents });
   await workDay();
 
   // Wednesday, and Thursday's holiday
