@@ -126,7 +126,7 @@ test("a two-truck hauler's week balances to the cent, with every container where
   const { link } = await owner.post(`/jobs/${linked.id}/pay-link`);
   const payPage = `/pay-links/${link.split('/').at(-1)}`;
   const payment = await server.anonymous.post(`${payPage}/cards`, GOOD_CARD);
-  await server.anonymous.post(`${payPage}/pay`, { ...payment, expectedCents: linked.totalCents });
+  await server.anonymous.post(`${payPage}/pay`, { ...payment, expectedDueCents: linked.totalCents });
   await workDay();
 
   // Wednesday, and Thursday's holiday
