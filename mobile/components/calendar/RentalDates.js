@@ -69,7 +69,8 @@ export function RentalDates({
     const note = why?.params?.date === day && NOTE_OF_REFUSAL[why.code];
     const chosen = Object.keys(labels).filter((which) => value[which] === day);
     return {
-      blocked: Boolean(why),
+      // The days that an extension already has are not struck out.
+      blocked: Boolean(why) && !(day >= dropDate && day <= after),
       note: note ? t(`calendar.${note}`) : undefined,
       spoken: [...chosen.map((which) => labels[which]), ...(why ? [t('calendar.unavailable')] : [])].join(
         '. ',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../../components/common';
+import { ContactButtons } from '../../components/dispatch/ContactButtons';
 import { DocumentList } from '../../components/documents/DocumentList';
 import { Timeline } from '../../components/jobs/Timeline';
 import { OrderChanges } from '../../components/orders/OrderChanges';
@@ -50,6 +51,7 @@ function OrderTracking({ id, sheet, navigation }) {
     <Screen
       title={job ? t('orders.number', { number: job.number }) : t('orders.one')}
       subtitle={business.name}
+      right={<ContactButtons name={business.name} phone={business.phone} />}
       footer={job && mainAction()}
       onRefresh={query.refetch}
     >
