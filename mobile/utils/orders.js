@@ -1,8 +1,6 @@
 import { addDays } from '#domain/dates.js';
 import { amountDue, canDo } from '#domain/job-actions.js';
 
-export { amountDue };
-
 /** How a card payment went, from the job that came back: `paid`, `held`, `processing` or `declined`. */
 export function paymentOutcome(job) {
   if (job.paymentState === 'processing') return 'processing';

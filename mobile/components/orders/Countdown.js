@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useCountdown } from '../../hooks/useCountdown';
 import { Text } from '../ui';
 
 const HOUR_SECONDS = 3600;
@@ -9,13 +9,7 @@ const HOUR_SECONDS = 3600;
 export function Countdown({ until }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-
-  const seconds = Math.max(0, Math.floor((Date.parse(until) - now) / 1000));
+  const seconds = useCountdown(until);
   const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Text role="timer" variant="heading" color="danger" style={STEADY}>

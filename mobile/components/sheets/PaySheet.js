@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { amountDue } from '#domain/job-actions.js';
 import { useSession } from '../../hooks';
 import { isUnsettled } from '../../services/api/idempotency';
 import { haptics } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { useJobActionMutation } from '../../store/endpoints/jobs';
-import { amountDue, paymentOutcome } from '../../utils/orders';
+import { paymentOutcome } from '../../utils/orders';
 import { CardChooser, NEW_CARD, useCardChoice } from '../payment';
 import { Button, Notice, Sheet } from '../ui';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { amountDue } from '#domain/job-actions.js';
 import { QueryState, Screen } from '../../components/common';
 import { ContactButtons } from '../../components/dispatch/ContactButtons';
 import { DocumentList } from '../../components/documents/DocumentList';
@@ -13,7 +14,6 @@ import { Button, Section } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useGetJobQuery } from '../../store/endpoints/jobs';
 import { useGetConfigQuery } from '../../store/endpoints/session';
-import { amountDue } from '../../utils/orders';
 
 const SHEETS = new Map([
   ['cancel', CancelSheet],

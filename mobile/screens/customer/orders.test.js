@@ -19,6 +19,7 @@ jest.mock('expo-file-system', () => ({
     move = (destination, options) => mockMove(this.uri, destination.uri, options);
   },
 }));
+jest.mock('react-native-maps', () => ({}));
 const mockMove = jest.fn(async () => {});
 
 const asServer = (play) => act(async () => play(FakeSocket.last));
