@@ -9,12 +9,12 @@ export function broadcast(app, sockets) {
 
   async function deliver(businessId, events) {
     const scope = await readScope(app, { businessId });
+    const writers = [];
     for (const event of events) {
-      const messageFor = await MESSAGES[event.type](scope, event, sockets.subscribersOf(businessId));
-      for (const client of sockets.subscribersOf(businessId)) {
-        const message = messageFor(client);
-        if (message) send(client, message);
-      }
+      writers.push(await MESSAGES[event.type](scope, event, sockets.subscribersOf(businessId)));
+    }
+    for (const client of sockets.subscribersOf(businessId)) {
+      send(client, ...writers.map((messageFor) => messageFor(client)).filter(Boolean));
     }
   }
 

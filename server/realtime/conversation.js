@@ -25,7 +25,7 @@ function readSubscription(bytes) {
 /** Admits a new socket and answers what it sends, one message at a time. */
 export function converse(app, sockets, socket, request) {
   const token = String(request.query.token);
-  const client = sockets.add(socket, hashToken(token));
+  const client = sockets.add(socket, request.raw.socket, hashToken(token));
 
   async function subscribe(bytes) {
     const { businessId: wanted, language } = readSubscription(bytes);

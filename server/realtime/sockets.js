@@ -6,15 +6,18 @@ const CLOSE_GRACE_MS = 1000;
 /** A message as bytes, so that it is encoded once however many sockets get it. */
 export const frame = (type, data) => Buffer.from(JSON.stringify({ type, data }));
 
-export function send({ socket }, bytes) {
-  if (socket.readyState !== socket.OPEN) return;
+/** Sends frames in one write, since writing is most of what a broadcast costs. */
+export function send({ socket, stream }, ...frames) {
+  if (frames.length === 0 || socket.readyState !== socket.OPEN) return;
   // A phone that has stopped reading reloads everything when it reconnects.
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) return socket.terminate();
-  socket.send(bytes, { binary: false });
+  stream.cork();
+  for (const bytes of frames) socket.send(bytes, { binary: false });
+  stream.uncork();
 }
 
 /**
- * The open sockets of this process. A client is `{socket, tokenHash, userId}`, and once subscribed also has
+ * The open sockets of this process. A client is `{socket, stream, tokenHash, userId}`, and once subscribed also has
  * `{businessId, role, t}`, which makes it an actor.
  */
 export function createSockets() {
@@ -47,8 +50,8 @@ export function createSockets() {
     beat,
     closeWhere,
     unsubscribe,
-    add(socket, tokenHash) {
-      const client = { socket, tokenHash, silent: false, messages: 0 };
+    add(socket, stream, tokenHash) {
+      const client = { socket, stream, tokenHash, silent: false, messages: 0 };
       clients.add(client);
       socket.on('pong', () => (client.silent = false));
       socket.on('close', () => {

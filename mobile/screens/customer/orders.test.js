@@ -20,6 +20,7 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 jest.mock('react-native-maps', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 const mockMove = jest.fn(async () => {});
 
 const asServer = (play) => act(async () => play(FakeSocket.last));
