@@ -39,7 +39,10 @@ test('a free cancellation refunds in full, voids the invoice and frees the conta
   await expect(customer.getByText('This document is void.')).toBeVisible();
 });
 
-test('a banner and the bell each open their job, and reading clears the count everywhere', async ({ hauler, openApp }) => {
+test('a banner and the bell each open their job, and reading clears the count everywhere', async ({
+  hauler,
+  openApp,
+}) => {
   const owner = await openApp(hauler.owner);
   const [phone, tablet] = [await openApp(hauler.customer), await openApp(hauler.customer)];
   await Promise.all([owner, phone, tablet].map(expectLive));
@@ -62,7 +65,10 @@ test('a banner and the bell each open their job, and reading clears the count ev
   await expect(bellOf(tablet)).toHaveAccessibleName('Notifications, live');
 });
 
-test('a dropped socket comes back by itself, and catches up on what it missed', async ({ hauler, openApp }) => {
+test('a dropped socket comes back by itself, and catches up on what it missed', async ({
+  hauler,
+  openApp,
+}) => {
   const job = await hauler.book();
   const page = await openApp(hauler.customer);
   let reachable = true;

@@ -15,6 +15,8 @@ test('a burst of changes stores every job at once, and reloads the rest one time
   jest.runAllTimers();
   const reloads = dispatch.mock.calls.flat().filter(api.util.invalidateTags.match);
   expect(reloads).toHaveLength(1);
-  expect(reloads[0].payload).toEqual(expect.arrayContaining(['JobList', 'Route', { type: 'Job', id: 'job-2' }]));
+  expect(reloads[0].payload).toEqual(
+    expect.arrayContaining(['JobList', 'Route', { type: 'Job', id: 'job-2' }]),
+  );
   jest.useRealTimers();
 });

@@ -7,7 +7,9 @@ import { push } from '../../services/push';
 import { openApp, press, startServer } from '../../testing/app';
 import { FakeSocket } from '../../testing/FakeSocket';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })) }));
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/1.pdf' })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
