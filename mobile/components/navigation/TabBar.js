@@ -26,7 +26,7 @@ export const useTabBarInset = () => useGapBelow() + size.tabBar;
  */
 export function TabBar({ tabs, current, onSelect }) {
   const styles = useStyles();
-  const { dark } = useTheme();
+  const { dark, colors } = useTheme();
   const bottom = useGapBelow();
   const [width, setWidth] = useState(0);
   const tabWidth = width / tabs.length;
@@ -34,6 +34,7 @@ export function TabBar({ tabs, current, onSelect }) {
 
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
+      <LinearGradient colors={[`${colors.page}00`, colors.page]} locations={[0, 0.85]} style={styles.fade} />
       <View style={[styles.bar, { maxWidth: Math.min(size.readable, tabs.length * WIDEST_TAB) }]}>
         <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={styles.glass}>
           <View style={styles.tint} />
@@ -62,7 +63,6 @@ const useNoBadge = () => 0;
 
 function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
   const { t } = useTranslation();
-  const { gradient } = useTheme();
   const styles = useStyles();
   const count = useBadge();
   const label = t(`common.tabs.${name}`);
@@ -77,14 +77,9 @@ function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
       style={[styles.tab, raised && styles.raisedTab]}
     >
       {raised ? (
-        <LinearGradient
-          colors={gradient}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1.6, y: 1.6 }}
-          style={styles.raised}
-        >
-          <Icon name={icon} size={26} color="onHeader" />
-        </LinearGradient>
+        <View style={styles.raised}>
+          <Icon name={icon} size={26} color="onPrimary" />
+        </View>
       ) : (
         <View style={styles.icon}>
           <Icon name={icon} size={21} color={ink} />
@@ -109,6 +104,8 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
+  // Keeps the page's text from peeking out under the bar.
+  fade: { position: 'absolute', top: RAISED_BY, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: { width: '100%', height: size.tabBar, borderRadius: radius.xl, boxShadow: shadow.floating },
   glass: {
     position: 'absolute',
@@ -141,6 +138,7 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
+    backgroundColor: colors.primary,
     boxShadow: shadow.floating,
   },
 }));

@@ -5,7 +5,7 @@ import { radius, useTheme } from '../../styles';
 
 // What Feather lacks, drawn on its 24-unit grid.
 const OWN_ICONS = {
-  dumpster: 'M1.5 6.5h21V17H5.5zM10 6.5V17M16 6.5V17M8 20h.01M20 20h.01',
+  dumpster: 'M1 6.5h22M2.5 6.5v4L6 18h15.5V6.5M10 10.5V14M14 10.5V14M18 10.5V14',
   weight: 'M6.5 9h11l3 12h-17zM12 9a3 3 0 1 0 0-6 3 3 0 0 0 0 6z',
 };
 
