@@ -57,7 +57,7 @@ export function RentalDates({
     const refused = dropRefusal(day, calendar);
     if (refused) haptics.error();
     setEnd(refused ? 'dropDate' : 'pickupDate');
-    change((!refused && nearestPickups(usual, calendar, 1)[0]) || usual, day);
+    change(refused ? usual : workableNear(usual, calendar), day);
   }
 
   // While the pickup is being chosen, a day before the drop can only mean a new drop.
@@ -121,6 +121,15 @@ export function RentalDates({
       />
     </Stack>
   );
+}
+
+/** The nearest pickup that works, leaning early, since a day over the usual length costs more. */
+function workableNear(usual, calendar) {
+  const nearest = nearestPickups(usual, calendar);
+  const early = nearest.findLast(
+    ({ pickupDate }) => usual.dropDate < pickupDate && pickupDate <= usual.pickupDate,
+  );
+  return pickupRefusal(usual, calendar) ? (early ?? nearest[0] ?? usual) : usual;
 }
 
 /** The chosen day, or else the first that can be booked. */

@@ -1,0 +1,59 @@
+import { distanceMeters } from '#domain/geo.js';
+import { SITE } from '../server/testing/hauler.js';
+import * as booking from './support/booking.js';
+import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+
+const { DECLINED, goOn, heading, jobsOf, payWith } = booking;
+
+async function linkToPhoneBooking({ owner, book, takeTo }, status) {
+  const customer = { name: 'Pat Caller', phone: '512-555-0142' };
+  const job = await takeTo(await book({ by: owner, card: null, customer, pinSource: 'zip_centre' }), status);
+  return { job, ...(await owner.post(`/jobs/${job.id}/pay-link`, {})) };
+}
+
+test('a caller with no account places the pin and pays from the link', async ({ openApp, hauler }) => {
+  const { link } = await linkToPhoneBooking(hauler, 'accepted');
+  const page = await openApp(null, link);
+  await expect(heading(page, 'Mark the spot')).toBeVisible();
+  await booking.dragPinEast(page, 20);
+  await shoot(page, 'link-pin');
+  await goOn(page, 'Payment', 'Confirm spot');
+  await shoot(page, 'link-pay');
+  await expectAccessible(page);
+
+  await payWith(page, DECLINED);
+  await expect(page.getByRole('alert')).toContainText('That card was declined.');
+  await payWith(page);
+  await expect(page.getByText("You're all set")).toBeVisible();
+  await shoot(page, 'link-done');
+
+  const [job] = await jobsOf(hauler);
+  expect(job).toMatchObject({ paymentState: 'paid', paidCents: 43300, pinSource: 'plain_map' });
+  expect(Math.abs(distanceMeters(job, SITE) - 20)).toBeLessThan(2);
+});
+
+test('after delivery the link asks only for the balance, and a lost reply charges it once', async ({
+  openApp,
+  hauler,
+}) => {
+  const { job, link } = await linkToPhoneBooking(hauler, 'on_site');
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 10000 });
+  const page = await openApp(null, link);
+  await page.route('**/pay', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await booking.typeCard(page);
+  await tap(page, 'Pay $333.00');
+
+  await expect(page.getByText("You're all set")).toBeVisible();
+  expect(await jobsOf(hauler)).toMatchObject([{ paidCents: 43300, balanceCents: 0 }]);
+});
+
+test('an expired link says what to do', async ({ openApp, hauler, server }) => {
+  const { link } = await linkToPhoneBooking(hauler, 'accepted');
+  await server.advance({ days: 8 });
+  const page = await openApp(null, link);
+  await expect(page.getByText('Ask your hauler for a new one.')).toBeVisible();
+  await expect(page.getByText(SITE.address)).toHaveCount(0);
+});
