@@ -176,10 +176,12 @@ test('a booking can be left for later, or discarded', async ({ openApp, hauler }
   await booking.toDates(page);
   await tap(page, 'Leave this booking');
   await tap(page, 'Finish it later');
-  await goOn(page, 'Which days?', 'Book');
+  await tap(page, 'Book', 'tab');
+  await expect(heading(page, 'Which days?')).toBeVisible();
   await tap(page, 'Leave this booking');
   await tap(page, 'Discard it');
-  await goOn(page, 'What size?', 'Book');
+  await tap(page, 'Book', 'tab');
+  await expect(heading(page, 'What size?')).toBeVisible();
 });
 
 test.describe('with no card provider', () => {

@@ -4,7 +4,7 @@ import { SITE, TWENTY_YARD } from '../server/testing/hauler.js';
 import * as booking from './support/booking.js';
 import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
 
-const { field, goOn, heading, jobsOf, payWith, runningPrice, tapDays } = booking;
+const { field, goOn, heading, jobsOf, runningPrice, tapDays } = booking;
 
 async function look(page, name) {
   await shoot(page, name);
@@ -31,7 +31,7 @@ test('a customer books ten days, drags the pin 30 m and pays, and the owner sees
   const { customer, owner, day } = hauler;
   await stockTheYard(hauler);
   const page = await openApp(customer);
-  await tap(page, 'Book');
+  await tap(page, 'Book', 'tab');
 
   await expect(page.getByRole('radio')).toHaveText([/^10 yd/, /^20 yd.*2 available/, /^40 yd/]);
   await tap(page, /^20 yd/, 'radio');
