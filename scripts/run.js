@@ -29,8 +29,8 @@ export const expo = (args, env) =>
 const changedAt = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 /** Installs the server's and the app's packages, unless npm has done so since their lock file changed. */
-export function install() {
-  for (const cwd of [ROOT, MOBILE]) {
+export function install(folders = [ROOT, MOBILE]) {
+  for (const cwd of folders) {
     const installedAt = changedAt(path.join(cwd, 'node_modules/.package-lock.json'));
     // `npm install` writes its two lock files a moment apart.
     if (installedAt + 2000 > changedAt(path.join(cwd, 'package-lock.json'))) continue;
