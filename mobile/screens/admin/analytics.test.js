@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Buffer } from 'node:buffer';
@@ -32,4 +32,16 @@ test('the export is written to a file and opens in the share sheet, again after 
     '',
   ]);
   expect(screen.queryByText(/couldn't be saved or shared/)).toBeNull();
+});
+
+test('a chart draws once it has a width, and spells out the bar that is touched', async () => {
+  const hauler = await (await startServer()).createHauler();
+  await hauler.book();
+  await openApp(hauler.owner, 'analytics');
+  const chart = await screen.findByLabelText(/^Orders per day/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  expect(chart.findAllByType('RNSVGPath')).toHaveLength(2);
+  expect(screen.getByText(/: 1 order$/)).toBeTruthy();
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 40 } });
+  expect(screen.getByText(/: 0 orders$/)).toBeTruthy();
 });
