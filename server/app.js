@@ -6,6 +6,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { notFound } from '#domain/refusal.js';
+import { requireSignInMethod } from './auth/senders.js';
 import { connect } from './db/connect.js';
 import { migrate } from './db/migrate.js';
 import { guardRoutes, requireAccessRules } from './platform/access.js';
@@ -36,6 +37,7 @@ export async function buildApp({ settings, clock = processClock, adapters, logge
   app.decorate('settings', settings);
   app.decorate('clock', clock);
   app.decorate('adapters', { ...(await loadAdapters(settings)), ...adapters });
+  requireSignInMethod(app);
   app.decorate('publicUrl', () => settings.publicUrl ?? app.listeningOrigin);
   app.decorate('routeTable', []);
   await openStorage(app);

@@ -1,16 +1,10 @@
 import { codeCheck, codeRequest } from '#domain/schemas/auth.js';
 import { transact } from '../platform/work.js';
-import { SetupError } from '../settings.js';
 import { redeemCode, sendCode } from './codes.js';
 import { signInMethods } from './senders.js';
 import { endSessions, signIn } from './sessions.js';
 
 export default async function authRoutes(app) {
-  if (signInMethods(app).length === 0) {
-    throw new SetupError(
-      'PUBLIC_URL names a public host, but nothing can send sign-in codes. Set SMTP_URL and MAIL_FROM, or SMS_MODULE.',
-    );
-  }
   const config = { access: 'public' };
 
   app.get('/config', { config }, async () => ({

@@ -1,4 +1,5 @@
 import { Refusal } from '#domain/refusal.js';
+import { SetupError } from '../settings.js';
 
 export const methodOf = (contact) => (contact.includes('@') ? 'email' : 'phone');
 
@@ -9,6 +10,13 @@ export function signInMethods({ settings, adapters }) {
     phone: adapters.sms || !settings.isPublic || settings.smsModule === 'local',
   };
   return Object.keys(offered).filter((method) => offered[method]);
+}
+
+export function requireSignInMethod(app) {
+  if (signInMethods(app).length > 0) return;
+  throw new SetupError(
+    'PUBLIC_URL names a public host, but nothing can send sign-in codes. Set SMTP_URL and MAIL_FROM, or SMS_MODULE.',
+  );
 }
 
 export async function deliverCode({ adapters, log }, t, { contact, code, minutes }) {
