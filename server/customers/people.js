@@ -72,13 +72,13 @@ export async function listPeople(scope, { q, limit, cursor }) {
   const words = searchWords(q);
   const matches = (table) => (row) =>
     row.and(words.map((word) => row(`${table}.searchText`, 'like', `%${word}%`)));
-  // Joining '' to the text keeps the planner on the index of accounts, off the long one of names.
+  // Joining '' to the business keeps SQLite on the index of accounts, off the long one of names.
   const earlierMatchOfSamePerson = db
     .selectFrom('customers as twin')
     .select('twin.id')
-    .where('twin.businessId', '=', business.id)
+    .where(sql`"twin"."businessId" || ''`, '=', business.id)
     .whereRef('twin.userId', '=', 'customers.userId')
-    .where(sql`("twin"."searchText" || '', "twin"."id") < ("customers"."searchText", "customers"."id")`)
+    .where(sql`("twin"."searchText", "twin"."id") < ("customers"."searchText", "customers"."id")`)
     .where(matches('twin'));
   const last = cursor && (await findCustomer(scope, cursor));
   if (cursor && !last) throw notFound();

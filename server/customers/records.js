@@ -31,39 +31,34 @@ export async function ownCustomerRecord(work, userId) {
   return (await findCustomer(work, userId)) ?? insertCustomer(work, { ...(await user()), userId });
 }
 
-/** Joins the records that staff entered to members who have verified the same phone or email. */
-export async function linkCustomerRecords(work, { userId, customerId }) {
-  const { db, business } = work;
-  const matches = await db
+const membersSharing = ({ db, business }, contact) =>
+  db
     .selectFrom('customers')
-    .innerJoin('users', (join) =>
-      join.on((row) =>
-        row.or([
-          row('users.phone', '=', row.ref('customers.phone')),
-          row('users.email', '=', row.ref('customers.email')),
-        ]),
-      ),
-    )
-    .innerJoin('memberships', (join) =>
-      join
-        .onRef('memberships.userId', '=', 'users.id')
-        .onRef('memberships.businessId', '=', 'customers.businessId'),
-    )
+    .innerJoin('users', `users.${contact}`, `customers.${contact}`)
+    .innerJoin('memberships', 'memberships.userId', 'users.id')
     .select(['customers.id', 'users.id as userId'])
     .where('customers.businessId', '=', business.id)
-    .where('customers.userId', 'is', null)
     .where('linkBlocked', '=', 0)
+    .where('memberships.businessId', '=', business.id)
     .where('memberships.status', '=', 'active')
-    .where('memberships.role', '=', 'customer')
-    .where(userId ? 'users.id' : 'customers.id', '=', userId ?? customerId)
-    .execute();
-  for (const match of matches) {
-    await db
-      .updateTable('customers')
-      .set({ userId: match.userId })
-      .where('businessId', '=', business.id)
-      .where('id', '=', match.id)
+    .where('memberships.role', '=', 'customer');
+
+/** Joins the records that staff entered to members who have verified the same phone or email. */
+export async function linkCustomerRecords(work, { userId, customerId }) {
+  // One contact at a time, so that each query uses that contact's index.
+  for (const contact of ['phone', 'email']) {
+    const matches = await membersSharing(work, contact)
+      .where(userId ? 'users.id' : 'customers.id', '=', userId ?? customerId)
       .execute();
+    for (const match of matches) {
+      await work.db
+        .updateTable('customers')
+        .set({ userId: match.userId })
+        .where('businessId', '=', work.business.id)
+        .where('id', '=', match.id)
+        .where('userId', 'is', null)
+        .execute();
+    }
   }
 }
 
