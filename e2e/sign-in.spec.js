@@ -89,7 +89,7 @@ test('a token that the server has ended returns to sign-in', async ({ openApp, s
 test('the sign-in screen switches to Spanish, and stays so', async ({ openApp }) => {
   const page = await openApp(null);
   await tap(page, 'Español');
-  await expect(heading(page, 'Inicie sesión o regístrese')).toBeVisible();
+  await expect(heading(page, 'Inicia sesión o regístrate')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Enviar código' })).toBeVisible();
 });

@@ -14,7 +14,11 @@ const UNUSED = [
   /zod\/v4\/locales\/index\.js$/,
   /zod\/v4\/(core|classic)\/(compile|serialize|deserialize|from-json-schema)\.js$/,
   /zod\/v4\/core\/(to-json-schema|json-schema-processors|json-schema-generator)\.js$/,
+  /libphonenumber-js\/(es6|min\/exports)\/(AsYouType|PhoneNumberMatcher|find|search|legacy\/(find|search)|formatIncomplete)\w*\.js$/,
+  /react-i18next\/dist\/es\/((Icu)?Trans(WithoutContext)?|\w+SSR)\.js$/,
 ];
+
+config.transformer.minifierConfig = { compress: { passes: 2 }, output: { comments: false } };
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const target = name.startsWith('#domain/') ? path.join(root, name.slice(1)) : name;
