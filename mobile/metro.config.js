@@ -16,6 +16,8 @@ const UNUSED = [
   /zod\/v4\/core\/(to-json-schema|json-schema-processors|json-schema-generator)\.js$/,
   /libphonenumber-js\/(es6|min\/exports)\/(AsYouType|PhoneNumberMatcher|find|search|legacy\/(find|search)|formatIncomplete)\w*\.js$/,
   /react-i18next\/dist\/es\/((Icu)?Trans(WithoutContext)?|\w+SSR)\.js$/,
+  // A CSS parser, for logos inside QR codes.
+  /react-native-svg\/(src|lib\/\w+)\/css\/index\.\w+$/,
 ];
 
 config.transformer.minifierConfig = { compress: { passes: 2 }, output: { comments: false } };
