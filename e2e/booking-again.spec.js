@@ -74,6 +74,20 @@ test("a known caller's address, pin and card are offered again", async ({ openAp
   });
 });
 
+test("a caller's declined card doesn't hold up the next phone booking", async ({ openApp, hauler }) => {
+  const past = await hauler.book({ by: hauler.owner, customer: CALLER });
+  const page = await openApp(hauler.owner, `book?fromJobId=${past.id}`);
+  await tapDays(page, hauler.day(4));
+  await goOn(page, 'Your quote');
+  await goOn(page, 'Payment');
+  await tap(page, 'New card', 'radio');
+  await booking.payWith(page, booking.DECLINED);
+  await expect(heading(page, 'Card declined')).toBeVisible();
+
+  await goOn(page, "Who's it for?", 'Start a different booking');
+  await expect(field(page, 'Name')).toHaveValue('');
+});
+
 test('a past order is booked and paid again within six taps', async ({ openApp, hauler }) => {
   const { customer, book, takeTo } = hauler;
   const past = await takeTo(await book(), 'completed');

@@ -171,6 +171,37 @@ test('when the last container goes during checkout, the dates step says so and t
   await goOn(page, 'Booking sent', /^Pay \$/);
 });
 
+test("the browser's back button goes back one step", async ({ openApp, hauler }) => {
+  const page = await openApp(hauler.customer);
+  await tap(page, 'Book', 'tab');
+  await booking.toDates(page);
+  for (const title of ["What's going in?", 'What size?']) {
+    await page.goBack();
+    await expect(heading(page, title)).toBeVisible();
+    await expect(page).toHaveURL(/book$/);
+  }
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Book' })).toBeVisible();
+});
+
+test('with a saved card, doubled taps neither pay early nor pay twice', async ({ openApp, hauler }) => {
+  await hauler.book({ dropDate: hauler.day(20), pickupDate: hauler.day(21) });
+  const page = await openApp(hauler.customer, 'book');
+  await toQuote(page, [hauler.day(3)]);
+  const button = (name) => page.getByRole('button', { name, disabled: false });
+  await button('Continue').evaluate(async (element) => {
+    element.click();
+    await Promise.resolve();
+    element.ownerDocument.querySelector('[aria-label^="Pay $"]').click();
+  });
+  await expect(button('Pay $433.00')).toBeVisible();
+  expect(await jobsOf(hauler)).toHaveLength(1);
+
+  await button('Pay $433.00').evaluate((element) => [element.click(), element.click()]);
+  await expectBooked(page);
+  expect(await jobsOf(hauler)).toHaveLength(2);
+});
+
 test('a booking can be left for later, or discarded', async ({ openApp, hauler }) => {
   const page = await openApp(hauler.customer, 'book');
   await booking.toDates(page);

@@ -30,7 +30,8 @@ export function useCardChoice({ customerId, saved = true, optional, preferred, u
   const usual =
     cards.find(({ brand, last4 }) => brand === preferred?.brand && last4 === preferred.last4) ?? cards[0];
   const fallback = preferred === NEW_CARD ? NEW_CARD : (usual?.cardToken ?? (optional ? NO_CARD : NEW_CARD));
-  const chosen = picked ?? fallback;
+  const onOffer = [NEW_CARD, optional && NO_CARD, ...cards.map(({ cardToken }) => cardToken)];
+  const chosen = onOffer.includes(picked) ? picked : fallback;
 
   // The same card gives the same token, so that a retry repeats its request exactly.
   async function tokenize(body) {

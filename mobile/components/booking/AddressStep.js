@@ -1,16 +1,13 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { zipOf } from '#domain/address.js';
 import { LIMITS } from '#domain/schemas/common.js';
-import { useDebounced, useSession } from '../../hooks';
-import { useGeocodeQuery, useGetSavedAddressesQuery } from '../../store/endpoints/booking';
+import { useFormat, useSession } from '../../hooks';
+import { useGetSavedAddressesQuery } from '../../store/endpoints/booking';
 import { Field, Menu, MenuRow, Notice, Section } from '../ui';
 
 export function AddressStep({ flow }) {
   const { t } = useTranslation();
-  const { form, change, next, errorOf } = flow;
-  const { place, refusal } = useServiceCheck(form);
-  const error = errorOf('address') ?? refusal;
+  const { form, place, unserved, change, next, errorOf } = flow;
+  const error = errorOf('address') ?? unserved;
   return (
     <>
       <Field
@@ -44,21 +41,10 @@ export function AddressStep({ flow }) {
   );
 }
 
-/** Asks about the address as soon as it holds a ZIP. */
-function useServiceCheck({ address: typed, customer }) {
-  const address = useDebounced(typed);
-  const zip = /\p{L}/u.test(address) ? zipOf(address) : null;
-  const { data, error, isFetching } = useGeocodeQuery(zip ? { address, customerId: customer.id } : skipToken);
-  if (!zip || zipOf(typed) !== zip) return {};
-  return {
-    place: data?.zip === zip ? data : null,
-    refusal: !isFetching && error?.field ? error.message : undefined,
-  };
-}
-
 function SavedAddresses({ flow: { form, locate } }) {
   const { t } = useTranslation();
   const { isStaff } = useSession();
+  const { phone } = useFormat();
   const { id } = form.customer;
   const places = useGetSavedAddressesQuery(id, { skip: isStaff && !id }).currentData?.items ?? [];
   if (places.length === 0) return null;
@@ -70,7 +56,12 @@ function SavedAddresses({ flow: { form, locate } }) {
             key={address}
             icon="clock"
             title={address}
-            onPress={() => locate(address, { instructions, contactPhone })}
+            onPress={() =>
+              locate(address, {
+                instructions: form.instructions || instructions,
+                contactPhone: form.contactPhone || phone(contactPhone),
+              })
+            }
           />
         ))}
       </Menu>

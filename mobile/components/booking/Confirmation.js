@@ -11,6 +11,7 @@ export function Confirmation({ job, onTrack }) {
   const { business } = useSession();
   const scale = useSpring(1, 0.4);
   const names = { business: business.name, ...job.card };
+  const payment = job.card ? 'charge' : job.paymentState === 'processing' ? 'checking' : 'payDirect';
   const held = job.paymentState === 'authorized';
 
   return (
@@ -36,7 +37,7 @@ export function Confirmation({ job, onTrack }) {
           <MenuRow
             icon="bell"
             title={t('booking.done.accept')}
-            subtitle={t(job.card ? 'booking.done.charge' : 'booking.done.payDirect', names)}
+            subtitle={t(`booking.done.${payment}`, names)}
           />
           <MenuRow
             icon="truck"

@@ -35,5 +35,5 @@ export function DatesStep({ flow }) {
 function lengthText(t, { size, dropDate, pickupDate }) {
   const days = dropDate ? daysBetween(dropDate, pickupDate) : 0;
   const included = t('booking.dates.included', { count: size.includedDays, rate: size.extraDayCents });
-  return days > 0 ? `${t('booking.dates.length', { count: days })} ${included}` : included;
+  return days > 0 ? `${t('booking.days', { count: days })} · ${included}` : included;
 }

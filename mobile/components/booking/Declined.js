@@ -1,16 +1,16 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCountdown } from '../../hooks/useCountdown';
 import { EmptyState, QueryState, Screen } from '../common';
 import { CardChooser } from '../payment';
 import { Button, Notice } from '../ui';
 import { RentalCard } from './RentalCard';
+import { TimeLeft } from './TimeLeft';
 
 /** The job exists and its container is held, but only until `payBy`. */
-export function Declined({ checkout, onOpen, onRebook }) {
+export function Declined({ checkout, onOpen, onRebook, onStartAnother }) {
   const { t } = useTranslation();
   const { declinedQuery, card, busy, error, retryCard } = checkout;
   const job = declinedQuery.currentData;
+  const another = <Button variant="ghost" title={t('booking.declined.another')} onPress={onStartAnother} />;
 
   if (job?.state === 'cancelled') {
     return (
@@ -23,7 +23,9 @@ export function Declined({ checkout, onOpen, onRebook }) {
           tone="warning"
           title={t('booking.declined.lapsed')}
           message={t('booking.declined.lapsedHint')}
-        />
+        >
+          {another}
+        </EmptyState>
       </Screen>
     );
   }
@@ -47,26 +49,11 @@ export function Declined({ checkout, onOpen, onRebook }) {
             {shown.payBy && <TimeLeft payBy={shown.payBy} onLapse={declinedQuery.refetch} />}
             <CardChooser choice={card} />
             <RentalCard rental={shown} cents={shown.totalCents} />
-            <Button variant="ghost" title={t('booking.declined.open')} onPress={() => onOpen(shown)} />
+            <Button variant="secondary" title={t('booking.declined.open')} onPress={() => onOpen(shown)} />
+            {another}
           </>
         )}
       </QueryState>
     </Screen>
-  );
-}
-
-export function TimeLeft({ payBy, onLapse }) {
-  const { t } = useTranslation();
-  const seconds = useCountdown(payBy);
-  const lapsed = seconds === 0;
-  useEffect(() => void (lapsed && onLapse()), [lapsed, onLapse]);
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  return (
-    <Notice
-      tone="warning"
-      icon="clock"
-      title={t('booking.declined.held', { time })}
-      message={t('booking.declined.hint')}
-    />
   );
 }

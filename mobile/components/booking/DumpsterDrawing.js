@@ -11,7 +11,7 @@ const CUBIC_FEET_PER_YARD = 27;
 
 /** The cubic yards in a label such as "20 yd" or "15-yard lowboy", or null. */
 export function yardsOf(label) {
-  const yards = Number(/(?<![\d.])(\d{1,2})[\s-]*(?:cu\w*\.?\s*)?(?:y|$)/i.exec(label)?.[1]);
+  const yards = Number(/(?:^|[^\d.])(\d{1,2})[\s-]*(?:cu\w*\.?\s*)?(?:y|$)/i.exec(label)?.[1]);
   return yards > 0 ? yards : null;
 }
 

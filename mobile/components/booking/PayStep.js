@@ -27,7 +27,6 @@ export function PayStep({ flow: { form, offer, totalCents }, checkout }) {
               message={t(`booking.pay.directHint.${voice}`, names)}
             />
           )}
-          <RentalCard rental={rental} cents={totalCents} />
           {paysByCard(checkout) && (
             <Text variant="small" color="quiet">
               {`${t(`booking.pay.hold.${voice}`, names)} ${t('booking.pay.extras')}`}
@@ -38,6 +37,7 @@ export function PayStep({ flow: { form, offer, totalCents }, checkout }) {
               {t(`booking.pay.agree.${voice}`)}
             </Text>
           )}
+          <RentalCard rental={rental} cents={totalCents} />
         </>
       )}
     </QueryState>

@@ -4,7 +4,7 @@ import { useFormat, useSession } from '../../hooks';
 import { QueryState } from '../common';
 import { PriceLines } from '../payment';
 import { Card, Icon, Menu, MenuRow, Section } from '../ui';
-import { RentalTerms } from './RentalTerms';
+import { FreeCancellation, RentalTerms } from './RentalTerms';
 
 export function QuoteStep({ flow }) {
   const { t } = useTranslation();
@@ -16,12 +16,12 @@ export function QuoteStep({ flow }) {
           <Card>
             <PriceLines quote={quote} />
           </Card>
+          <FreeCancellation until={quote.freeCancelUntil} feeCents={quote.prices.lateCancelFeeCents} />
           <Section title={t('booking.quote.choices')}>
             <Summary flow={flow} />
           </Section>
           <RentalTerms
-            prices={quote.prices}
-            freeCancelUntil={quote.freeCancelUntil}
+            prices={{ ...quote.prices, feeList: offer.feeTypes }}
             terms={offer.rules.terms}
             bannedItems={offer.rules.bannedItems}
           />
@@ -34,12 +34,17 @@ export function QuoteStep({ flow }) {
 /** Each choice, as a way back to its step. */
 function Summary({ flow: { form, goTo } }) {
   const { t } = useTranslation();
-  const { shortDay, phone } = useFormat();
+  const { shortDay } = useFormat();
   const { isStaff } = useSession();
   const { customer, dropDate, pickupDate } = form;
   const rows = [
     isStaff && { step: 'customer', icon: 'user', title: customer.name },
-    { step: 'size', icon: 'dumpster', title: form.size.label },
+    {
+      step: 'size',
+      icon: 'dumpster',
+      title: form.size.label,
+      subtitle: t('booking.quote.weight', { tons: t('booking.tons', { count: form.size.includedTons }) }),
+    },
     { step: 'waste', icon: 'trash-2', title: form.wasteType.name },
     {
       step: 'dates',
@@ -56,7 +61,7 @@ function Summary({ flow: { form, goTo } }) {
       title: form.address,
       subtitle: t(`booking.quote.pin.${form.pin.pinSource}`),
     },
-    { step: 'instructions', icon: 'phone', title: phone(form.contactPhone), subtitle: form.instructions },
+    { step: 'instructions', icon: 'phone', title: form.contactPhone, subtitle: form.instructions },
   ];
   return (
     <Menu>

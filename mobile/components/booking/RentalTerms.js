@@ -3,25 +3,27 @@ import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../hooks';
 import { Card, Divider, Notice, Section, Text, ValueRow } from '../ui';
 
-/** What could be charged later, and what the hauler asks, shown before any payment. */
-export function RentalTerms({ prices, freeCancelUntil, terms, bannedItems }) {
+export function FreeCancellation({ until, feeCents }) {
   const { t } = useTranslation();
-  const { money, dateTime } = useFormat();
+  const { dateTime } = useFormat();
+  if (!until) return null;
+  return (
+    <Notice
+      tone="success"
+      icon="shield"
+      title={t('booking.terms.freeCancel', { deadline: dateTime(until) })}
+      message={feeCents > 0 ? t('booking.terms.lateCancel', { cents: feeCents }) : undefined}
+    />
+  );
+}
+
+/** What could be charged later, and what the hauler asks, shown before any payment. */
+export function RentalTerms({ prices, terms, bannedItems }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
   const tons = t('booking.tons', { count: poundsToTons(prices.includedPounds) });
   return (
     <>
-      {Boolean(freeCancelUntil) && (
-        <Notice
-          tone="success"
-          icon="shield"
-          title={t('booking.terms.freeCancel', { deadline: dateTime(freeCancelUntil) })}
-          message={
-            prices.lateCancelFeeCents > 0
-              ? t('booking.terms.lateCancel', { cents: prices.lateCancelFeeCents })
-              : undefined
-          }
-        />
-      )}
       <Section title={t('booking.terms.extras')} hint={t('booking.terms.extrasHint')}>
         <Card>
           <ValueRow label={t('booking.terms.extraDay')} value={money(prices.extraDayCents)} />

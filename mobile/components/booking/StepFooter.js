@@ -1,8 +1,11 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { stepOfField } from '../../hooks/booking/steps';
 import { Button, Notice, Row, Stack, Text } from '../ui';
 import { paysByCard } from './PayStep';
+
+const DOUBLE_TAP_MS = 400;
 
 /** The running price and the way on, under any refusal that belongs to no field. */
 export function StepFooter({ flow, checkout }) {
@@ -13,16 +16,12 @@ export function StepFooter({ flow, checkout }) {
     <>
       {!placed && <Notice tone="danger" message={refusal?.message} />}
       {step.name === 'pay' ? (
-        <Button
-          icon={paysByCard(checkout) ? 'lock' : 'check'}
-          title={t(paysByCard(checkout) ? 'booking.pay.byCard' : 'booking.pay.book', { cents: totalCents })}
-          busy={checkout.busy}
-          disabled={!checkout.configQuery.data || checkout.card.loading}
-          onPress={checkout.book}
-        />
+        <PayButton checkout={checkout} cents={totalCents} />
       ) : (
         <Row gap="md">
-          {totalCents !== undefined && <RunningPrice cents={totalCents} isFinal={flow.isFinalPrice} />}
+          {totalCents !== undefined && step.name !== 'customer' && (
+            <RunningPrice cents={totalCents} isFinal={flow.isFinalPrice} />
+          )}
           <Button
             flex
             title={step.name === 'pin' ? t('booking.pin.confirm') : t('common.continue')}
@@ -33,6 +32,26 @@ export function StepFooter({ flow, checkout }) {
         </Row>
       )}
     </>
+  );
+}
+
+function PayButton({ checkout, cents }) {
+  const { t } = useTranslation();
+  const byCard = paysByCard(checkout);
+  // It appears where Continue was, so the second half of a double tap must not pay.
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      icon={byCard ? 'lock' : 'check'}
+      title={t(byCard ? 'booking.pay.byCard' : 'booking.pay.book', { cents })}
+      busy={checkout.busy || checkout.card.loading || !armed}
+      disabled={!checkout.configQuery.data}
+      onPress={checkout.book}
+    />
   );
 }
 

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Keyboard } from 'react-native';
-import { useBackButton, useSession, useSpring } from '../../hooks';
+import { useSession, useSpring } from '../../hooks';
+import { useBackAStep } from '../../hooks/booking/useBackAStep';
 import { space } from '../../styles';
 import { Screen } from '../common';
 import { Button, IconButton, Sheet } from '../ui';
@@ -29,7 +30,7 @@ const STEP_VIEWS = {
   pay: PayStep,
 };
 
-export function Wizard({ flow, checkout, onLeave }) {
+export function Wizard({ flow, checkout }) {
   const { t } = useTranslation();
   const { business, isStaff } = useSession();
   const { step, steps, form, offer, refusal } = flow;
@@ -39,8 +40,8 @@ export function Wizard({ flow, checkout, onLeave }) {
   const StepView = STEP_VIEWS[step.name];
   const back = checkout.busy ? () => {} : flow.back;
   const party = isStaff ? form.customer.name : business.name;
+  const onLeave = useBackAStep(back);
 
-  useBackButton(back);
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);

@@ -121,10 +121,11 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     maxWidth: size.control,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingBottom: space.xs,
     borderRadius: radius.md,
   },
   chosen: { backgroundColor: colors.primary },
   refused: { backgroundColor: colors.danger },
   struck: { textDecorationLine: 'line-through' },
-  note: { marginTop: -2, fontSize: 11, lineHeight: 13 },
+  note: { position: 'absolute', bottom: 1, fontSize: 11, lineHeight: 13 },
 }));

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks';
 import { RentalCard } from '../booking/RentalCard';
 import { EmptyState, Screen } from '../common';
 import { PinMap } from '../map';
-import { Button, Notice } from '../ui';
+import { Button, Notice, Text } from '../ui';
 
 const LOOKS = {
   processing: { icon: 'clock', tone: 'info' },
@@ -20,14 +21,16 @@ function outcomeOf({ paymentState, dueCents, state }) {
 }
 
 /** Where the order stands when the link has nothing more to ask. */
-export function LinkOutcome({ link, testPayments, onMovePin, onRefresh }) {
+export function LinkOutcome({ link, testPayments, onBack, onMovePin, onRefresh }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const outcome = outcomeOf(link);
   const words = { business: link.business.name, cents: link.dueCents || link.bill.totalCents };
   return (
     <Screen
       title={t('booking.done.number', { number: link.number })}
       subtitle={link.business.name}
+      onBack={onBack}
       onRefresh={onRefresh}
     >
       <EmptyState
@@ -44,6 +47,11 @@ export function LinkOutcome({ link, testPayments, onMovePin, onRefresh }) {
           <PinMap pin={link.pin} />
           <Button variant="secondary" icon="map-pin" title={t('booking.link.movePin')} onPress={onMovePin} />
         </>
+      )}
+      {Boolean(link.business.phone) && (
+        <Text selectable variant="small" color="quiet" align="center">
+          {t('booking.link.questions', { phone: format.phone(link.business.phone) })}
+        </Text>
       )}
     </Screen>
   );

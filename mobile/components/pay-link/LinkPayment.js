@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { haptics } from '../../services/haptics';
 import { useActOnPayLinkMutation } from '../../store/endpoints/payLinks';
-import { TimeLeft } from '../booking/Declined';
 import { RentalCard } from '../booking/RentalCard';
-import { RentalTerms } from '../booking/RentalTerms';
+import { FreeCancellation, RentalTerms } from '../booking/RentalTerms';
+import { TimeLeft } from '../booking/TimeLeft';
 import { Screen } from '../common';
 import { CardChooser, PriceLines, useCardChoice } from '../payment';
 import { Button, Notice, Section, Text, ValueRow } from '../ui';
@@ -56,13 +56,9 @@ export function LinkPayment({ token, link, onBack, onLapse }) {
           </>
         )}
       </RentalCard>
+      <FreeCancellation until={link.freeCancelUntil} feeCents={prices.lateCancelFeeCents} />
       {link.state === 'open' && (
-        <RentalTerms
-          prices={prices}
-          freeCancelUntil={link.freeCancelUntil}
-          terms={terms?.text}
-          bannedItems={terms?.bannedItems}
-        />
+        <RentalTerms prices={prices} terms={terms?.text} bannedItems={terms?.bannedItems} />
       )}
       <Section title={t('booking.link.card')}>
         <CardChooser choice={card} />

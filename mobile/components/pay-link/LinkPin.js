@@ -6,7 +6,7 @@ import { Screen } from '../common';
 import { PinEditor } from '../map';
 import { Button, Notice, Text } from '../ui';
 
-export function LinkPin({ token, link, onDone }) {
+export function LinkPin({ token, link, onBack, onDone }) {
   const { t } = useTranslation();
   const [pin, setPin] = useState(link.pin);
   const [send, { error, isLoading }] = useActOnPayLinkMutation();
@@ -23,7 +23,7 @@ export function LinkPin({ token, link, onDone }) {
     </>
   );
   return (
-    <Screen title={t('booking.pin.title')} subtitle={link.business.name} footer={footer}>
+    <Screen title={t('booking.pin.title')} subtitle={link.business.name} onBack={onBack} footer={footer}>
       <Text>
         {t('booking.link.pinIntro', { size: link.sizeLabel, address: link.address, date: link.dropDate })}
       </Text>

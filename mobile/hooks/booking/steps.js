@@ -1,12 +1,13 @@
 // The order of the booking, and what each step needs. `form` is a draft with its defaults filled in.
 import { z } from 'zod';
+import { hasWords } from '#domain/address.js';
 import { formatPhone } from '#domain/contact.js';
 import { pinOf } from '#domain/pin.js';
 import { wasteFitsSize } from '#domain/quote.js';
 import { address, instructions, newCustomer } from '#domain/schemas/booking.js';
 import { because, check, phone } from '#domain/schemas/common.js';
 
-const street = address.refine((typed) => /\p{L}/u.test(typed), because('street_missing'));
+const street = address.refine(hasWords, because('street_missing'));
 
 export const customerOf = ({ customer: { id, name, phone: typedPhone, email } }) =>
   id ? { id } : { name, phone: typedPhone, email: email.trim() || undefined };

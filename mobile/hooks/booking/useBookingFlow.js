@@ -3,20 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addressKey } from '#domain/address.js';
 import { datesRefusal } from '#domain/booking-dates.js';
+import { formatPhone, parsePhone } from '#domain/contact.js';
 import { startingPin } from '#domain/pin.js';
 import { pricesFor, quoteRental } from '#domain/quote.js';
 import { refusalText } from '#domain/refusal.js';
 import { haptics } from '../../services/haptics';
-import {
-  useGeocodeQuery,
-  useGetOfferQuery,
-  useGetQuoteQuery,
-  useLazyGeocodeQuery,
-} from '../../store/endpoints/booking';
+import { useGetOfferQuery, useGetQuoteQuery, useLazyGeocodeQuery } from '../../store/endpoints/booking';
 import { useRentalCalendar } from '../useRentalCalendar';
 import { useSession } from '../useSession';
 import { formOf, quoteRequestOf, stepOfField, stepsFor, stepToShow } from './steps';
 import { useBookingDraft } from './useBookingDraft';
+import { usePlace } from './usePlace';
 
 /** The booking up to its quote: the form, the step on screen, the running price, and the ways forward and back. */
 export function useBookingFlow() {
@@ -38,9 +35,7 @@ export function useBookingFlow() {
     sizeLabel: size?.label,
     waived: form.waiveRules,
   });
-  const placeQuery = useGeocodeQuery(
-    form.pinnedAddress ? { address: form.pinnedAddress, customerId: customer.id } : skipToken,
-  );
+  const { place, unserved } = usePlace(form);
   const [geocode, geocoding] = useLazyGeocodeQuery();
   const quoteQuery = useGetQuoteQuery(wanted.name === 'quote' ? quoteRequestOf(form, isStaff) : skipToken);
 
@@ -84,6 +79,7 @@ export function useBookingFlow() {
       );
       return refuse({ field: faults[0].field, message: fields[faults[0].field], details: { fields } });
     }
+    if (refusedStep) quoteQuery.refetch();
     switch (step.name) {
       case 'dates':
         // The calendar is already saying why.
@@ -96,6 +92,8 @@ export function useBookingFlow() {
         const { totalCents } = quoteQuery.currentData;
         return advance({ agreed: { totalCents, termsVersion: offer.termsVersion } }, 'pay');
       }
+      case 'instructions':
+        return advance({ contactPhone: formatPhone(parsePhone(form.contactPhone)) });
       case 'size':
         return advance({ sizeId: size.id });
       case 'waste':
@@ -105,7 +103,7 @@ export function useBookingFlow() {
     }
   }
 
-  const zone = form.pinnedAddress === form.address ? placeQuery.currentData?.zone : undefined;
+  const zone = place?.zone;
   const taxExempt = isStaff ? customer.taxExempt : offer?.taxExempt;
   const prices = size && pricesFor({ size, wasteType, zone, taxRatePct: offer.taxRatePct, taxExempt });
   const quote = quoteQuery.currentData ?? (prices && quoteRental({ ...form, prices }));
@@ -115,7 +113,8 @@ export function useBookingFlow() {
     offer,
     calendarQuery,
     quoteQuery,
-    place: placeQuery.currentData,
+    place,
+    unserved,
     form,
     started,
     steps,

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { isUnsettled, newIdempotencyKey } from '../../services/api/idempotency';
@@ -42,6 +42,7 @@ export function useCheckout(flow, onBooked) {
   });
   const [running, setRunning] = useState(null);
   const busy = Boolean(running);
+  const underWay = useRef(false);
   const [error, setError] = useState(null);
   const declinedQuery = useGetJobQuery(form.declinedJobId ?? skipToken);
   const declined = declinedQuery.currentData;
@@ -55,7 +56,7 @@ export function useCheckout(flow, onBooked) {
 
   function receive(job) {
     dispatch(receiveJob(job));
-    if (awaitsCard(job)) {
+    if (awaitsCard(job) || job.state === 'cancelled') {
       haptics.error();
       card.startOver();
       return save({ attempt: null, declinedJobId: job.id });
@@ -97,9 +98,14 @@ export function useCheckout(flow, onBooked) {
   }
 
   const working = (name, action) => async () => {
+    if (underWay.current) return;
+    underWay.current = true;
     setRunning(name);
     setError(null);
-    await action().finally(() => setRunning(null));
+    await action().finally(() => {
+      underWay.current = false;
+      setRunning(null);
+    });
   };
 
   return {

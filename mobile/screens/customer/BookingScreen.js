@@ -38,10 +38,10 @@ export default function BookingScreen({ route, navigation }) {
   if (attempt && !checkout.sending) return <Unanswered checkout={checkout} />;
   if (declinedJobId) {
     const rebook = () => flow.change({ declinedJobId: null, step: 'quote' });
-    return <Declined checkout={checkout} onOpen={open} onRebook={rebook} />;
+    return <Declined checkout={checkout} onOpen={open} onRebook={rebook} onStartAnother={flow.clear} />;
   }
   if (!flow.offer) return <Waiting query={flow.offerQuery} />;
-  return <Wizard flow={flow} checkout={checkout} onLeave={() => navigation.goBack()} />;
+  return <Wizard flow={flow} checkout={checkout} />;
 }
 
 function Waiting({ query }) {

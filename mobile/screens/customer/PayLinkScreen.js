@@ -5,6 +5,7 @@ import { EmptyState, QueryState, Screen } from '../../components/common';
 import { LinkOutcome } from '../../components/pay-link/LinkOutcome';
 import { LinkPayment } from '../../components/pay-link/LinkPayment';
 import { LinkPin } from '../../components/pay-link/LinkPin';
+import { useSession } from '../../hooks';
 import { useGetPayLinkQuery } from '../../store/endpoints/payLinks';
 import { useGetConfigQuery } from '../../store/endpoints/session';
 
@@ -14,6 +15,8 @@ export default function PayLinkScreen({ route }) {
   const { token } = route.params;
   const linkQuery = useGetPayLinkQuery(token);
   const configQuery = useGetConfigQuery();
+  // Under this screen a visitor has only sign-in, which they don't need.
+  const onBack = useSession().token ? undefined : null;
   const ended = linkQuery.error?.status === 404;
   const link = linkQuery.currentData;
 
@@ -24,12 +27,13 @@ export default function PayLinkScreen({ route }) {
         token={token}
         link={link}
         config={configQuery.data}
+        onBack={onBack}
         onRefresh={linkQuery.refetch}
       />
     );
   }
   return (
-    <Screen title={t('booking.link.title')}>
+    <Screen title={t('booking.link.title')} onBack={onBack}>
       {ended ? (
         <EmptyState
           icon="link"
@@ -44,14 +48,22 @@ export default function PayLinkScreen({ route }) {
   );
 }
 
-function OpenLink({ token, link, config, onRefresh }) {
+function OpenLink({ token, link, config, onBack, onRefresh }) {
   const payable = config.cards && link.dueCents > 0 && link.paymentState !== 'processing';
   const [placing, setPlacing] = useState(Boolean(link.pin) && (link.dueCents > 0 || isApproximate(link.pin)));
   const movePin = link.pin ? () => setPlacing(true) : undefined;
 
-  if (placing && link.pin) return <LinkPin token={token} link={link} onDone={() => setPlacing(false)} />;
-  if (payable) return <LinkPayment token={token} link={link} onBack={movePin} onLapse={onRefresh} />;
+  if (placing && link.pin)
+    return <LinkPin token={token} link={link} onBack={onBack} onDone={() => setPlacing(false)} />;
+  if (payable)
+    return <LinkPayment token={token} link={link} onBack={movePin ?? onBack} onLapse={onRefresh} />;
   return (
-    <LinkOutcome link={link} testPayments={config.testPayments} onMovePin={movePin} onRefresh={onRefresh} />
+    <LinkOutcome
+      link={link}
+      testPayments={config.testPayments}
+      onBack={onBack}
+      onMovePin={movePin}
+      onRefresh={onRefresh}
+    />
   );
 }

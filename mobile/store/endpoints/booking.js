@@ -19,7 +19,11 @@ export const bookingApi = api.injectEndpoints({
       query: (customerId) => ({ url: '/addresses', params: { customerId } }),
       providesTags: ['JobList'],
     }),
-    getQuote: build.query({ query: (body) => ask('/quotes', body), keepUnusedDataFor: 0 }),
+    getQuote: build.query({
+      query: (body) => ask('/quotes', body),
+      providesTags: ['Rules', 'Size', 'WasteType', 'Zone'],
+      keepUnusedDataFor: 0,
+    }),
     getSavedCards: build.query({
       query: (customerId) => ({ url: '/cards', params: { customerId } }),
       transformResponse: (reply) => reply.items,
