@@ -130,6 +130,7 @@ export function useBookingFlow() {
     locate,
     next,
     refuse,
+    dismiss: () => setProblem(null),
     clear,
     goTo: (name) => change({ step: name }),
     back: step.index > 0 ? () => change({ step: steps[step.index - 1].name }) : undefined,

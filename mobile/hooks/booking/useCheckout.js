@@ -102,6 +102,7 @@ export function useCheckout(flow, onBooked) {
     underWay.current = true;
     setRunning(name);
     setError(null);
+    flow.dismiss();
     await action().finally(() => {
       underWay.current = false;
       setRunning(null);
