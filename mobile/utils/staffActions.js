@@ -1,5 +1,6 @@
 import { canDo } from '#domain/job-actions.js';
 import { BEFORE_DROP, movesFor, nextDriverMove, stateOf } from '#domain/job-status.js';
+import { wantsPayLink } from '#domain/pay-link.js';
 
 // Owners and admins may do the same things to a job.
 const ROLE = 'admin';
@@ -30,7 +31,7 @@ export const STAFF_ACTIONS = {
   again: { group: 'dispatch', icon: 'copy', when: () => true },
   payment: { group: 'money', icon: 'dollar-sign', when: (job) => canPay(job) && job.balanceCents > 0 },
   card: { group: 'money', icon: 'credit-card', when: canPay, needsCards: true },
-  payLink: { group: 'money', icon: 'link', when: canPay },
+  payLink: { group: 'money', icon: 'link', when: wantsPayLink },
   weight: { group: 'money', icon: 'weight', when: can('weight') },
   fee: { group: 'money', icon: 'plus-circle', when: can('fees') },
   discount: { group: 'money', icon: 'tag', when: can('discount') },

@@ -6,11 +6,14 @@ import { actionLabel, nextStaffAction, STAFF_ACTIONS } from '../../utils/staffAc
 import { StatusPill } from '../common';
 import { Button, Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
-/** A job summary for staff, with its next action. `onAction(name, job)` also gets `open`, for a tap on the card. */
-export const JobCard = memo(function JobCard({ job, today, onAction }) {
+/**
+ * A job summary for staff, with its next action. `onAction(name, job)` also gets `open`, for a tap on the card.
+ * @param collecting puts taking payment before anything else that the job waits for
+ */
+export const JobCard = memo(function JobCard({ job, today, collecting, onAction }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const action = nextStaffAction(job);
+  const action = collecting && job.balanceCents > 0 ? 'payment' : nextStaffAction(job);
   const button = (name, variant) => {
     const title = actionLabel(t, job, name);
     return (

@@ -9,6 +9,7 @@ const SHOWN_AT_FIRST = 3;
 
 /** The sheet that fixes a kind of alert, where one does. The others are settled on the job's screen. */
 const FIX = {
+  at_risk: 'reschedule',
   overdue: 'waive',
   unassigned: 'driver',
   weight_missing: 'weight',

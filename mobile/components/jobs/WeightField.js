@@ -6,7 +6,7 @@ import { Field, Segmented, Stack } from '../ui';
 export const NO_WEIGHT = { weight: { typed: '', unit: 'tons' } };
 
 /** The `weight` of a useForm that starts from NO_WEIGHT and is checked by typedWeight or optionalWeight. */
-export function WeightField({ form, label }) {
+export function WeightField({ form, label, heavyHint = 'driver.weight.heavy' }) {
   const { t } = useTranslation();
   const { weight } = form.values;
   const change = (part) => form.set('weight', { ...weight, ...part });
@@ -24,7 +24,7 @@ export function WeightField({ form, label }) {
         label={label ?? t('driver.weight.label')}
         value={weight.typed}
         suffix={t(`driver.weight.short.${weight.unit}`)}
-        hint={read && t(heavy ? 'driver.weight.heavy' : 'driver.weight.both', { pounds })}
+        hint={read && t(heavy ? heavyHint : 'driver.weight.both', { pounds })}
         onChangeText={(typed) => change({ typed })}
       />
       <Segmented

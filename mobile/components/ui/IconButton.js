@@ -7,13 +7,14 @@ const VARIANTS = {
   plain: { ink: 'quiet' },
   soft: { fill: 'primarySoft', ink: 'primary' },
   solid: { fill: 'primary', ink: 'onPrimary' },
+  accent: { fill: 'accent', ink: 'onAccent' },
   card: { fill: 'card', ink: 'text' },
   header: { fill: 'headerTile', ink: 'onHeader' },
 };
 
 /**
  * @param label what a screen reader says
- * @param variant plain, soft, solid, card (over a map or photo) or header (on the gradient)
+ * @param variant plain, soft, solid, accent, card (over a map or photo) or header (on the gradient)
  */
 export function IconButton({
   icon,

@@ -29,7 +29,7 @@ export default function JobsScreen({ navigation, route }) {
         onPress={() => navigation.navigate('Customers')}
       />
       <IconButton
-        variant="card"
+        variant="accent"
         icon="plus"
         label={t('dispatch.jobs.new')}
         onPress={() => navigation.navigate('Booking')}
@@ -92,7 +92,12 @@ export default function JobsScreen({ navigation, route }) {
   return (
     <Screen scroll={false} title={t('common.tabs.Jobs')} right={buttons} header={search}>
       {/* Another filter's jobs never stand in for these while they load. */}
-      <JobList query={{ ...jobs, data: jobs.currentData }} header={tabs} empty={empty} />
+      <JobList
+        query={{ ...jobs, data: jobs.currentData }}
+        header={tabs}
+        collecting={filters.tab === 'unpaid'}
+        empty={empty}
+      />
       {filtering && (
         <FilterSheet
           filters={filters}

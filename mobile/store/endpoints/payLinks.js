@@ -5,6 +5,7 @@ const byLink = (token, path = '') => ({ url: `/pay-links/${token}${path}`, token
 
 const payLinksApi = api.injectEndpoints({
   endpoints: (build) => ({
+    createPayLink: build.mutation({ query: (id) => ({ url: `/jobs/${id}/pay-link`, method: 'POST' }) }),
     getPayLink: build.query({ query: (token) => byLink(token), providesTags: ['Job'] }),
     actOnPayLink: build.mutation({
       query: ({ token, action, body }) => ({
@@ -26,4 +27,4 @@ const payLinksApi = api.injectEndpoints({
   }),
 });
 
-export const { useActOnPayLinkMutation, useGetPayLinkQuery } = payLinksApi;
+export const { useActOnPayLinkMutation, useCreatePayLinkMutation, useGetPayLinkQuery } = payLinksApi;

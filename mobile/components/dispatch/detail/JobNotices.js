@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isOut } from '#domain/job-status.js';
 import { useFormat } from '../../../hooks';
+import { useGetHomeQuery } from '../../../store/endpoints/home';
 import { isOffered } from '../../../utils/staffActions';
 import { Photo } from '../../photos';
 import { Button, Menu, MenuRow, Notice, Row } from '../../ui';
@@ -14,6 +15,8 @@ const REMEDY = { problem: 'reschedule', driver_removed: 'driver', pin_far: 'deta
 export function JobNotices({ job, onAction }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const risks = useGetHomeQuery().data?.alerts.find(({ kind }) => kind === 'at_risk');
+  const risk = risks?.items.find(({ jobId }) => jobId === job.id);
   const button = (name, title, props) => (
     <Button
       key={name}
@@ -44,6 +47,7 @@ export function JobNotices({ job, onAction }) {
           ),
         ]),
       )}
+      {risk && notice('risk', 'at_risk', alertText(t, 'at_risk', risk), [offer('reschedule')])}
       {job.fees
         .filter(({ state }) => state === 'reported')
         .map((fee) =>

@@ -103,7 +103,10 @@ export function WeightSheet({ job, sheet }) {
       {({ errorOf }) => (
         <>
           <Text color="quiet">{t('dispatch.job.allowance', { pounds, cents })}</Text>
-          <WeightField form={{ ...typed, field: (name) => typed.field(name, errorOf) }} />
+          <WeightField
+            heavyHint="dispatch.weight.heavy"
+            form={{ ...typed, field: (name) => typed.field(name, errorOf) }}
+          />
         </>
       )}
     </ActionSheet>

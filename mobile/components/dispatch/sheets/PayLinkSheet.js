@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useSession } from '../../../hooks';
 import { useShare } from '../../../hooks/useShare';
-import { useCreatePayLinkMutation } from '../../../store/endpoints/newPayLink';
+import { useCreatePayLinkMutation } from '../../../store/endpoints/payLinks';
 import { QueryState } from '../../common';
 import { Button, Card, Row, Sheet, Skeleton, Text } from '../../ui';
 
