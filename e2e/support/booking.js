@@ -111,3 +111,8 @@ export async function dragPinEast(page, meters) {
   const from = await middleOf(pinOn(page));
   await slide(page, [from, { x: from.x + points, y: from.y }]);
 }
+
+/** Types into each field that `typed` names by its label. */
+export async function fill(page, typed) {
+  for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
+}
