@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '../../hooks';
@@ -10,6 +10,9 @@ import { Button, Sheet, Touchable } from '../ui';
 // The picker works in the phone's time zone, so days go in and come out on the phone's clock.
 const localTime = (day, time) => (day ? new Date(`${day}T${time}`) : undefined);
 const dayOf = (date) => format(date, 'yyyy-MM-dd');
+
+// Each render with new callbacks opens Android's dialog again, on the day that it started with.
+const AndroidDialog = memo(DateTimePicker, () => true);
 
 /** Makes its children a button that opens the system's date picker. Days are `YYYY-MM-DD`. */
 export function DatePicker({ label, value, min, max, onChange, ...button }) {
@@ -39,7 +42,7 @@ export function DatePicker({ label, value, min, max, onChange, ...button }) {
         {...button}
       />
       {shown && Platform.OS === 'android' && (
-        <DateTimePicker {...picker} onValueChange={(_event, date) => finish(date)} onDismiss={close} />
+        <AndroidDialog {...picker} onValueChange={(_event, date) => finish(date)} onDismiss={close} />
       )}
       {shown && Platform.OS === 'ios' && (
         <Sheet

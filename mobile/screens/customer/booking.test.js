@@ -13,7 +13,6 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
-jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 jest.mock('react-native-maps', () => {
   const { Component } = require('react');
   const { View } = require('react-native');
