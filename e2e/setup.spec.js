@@ -73,6 +73,7 @@ test('setup explains bad ZIPs beside their zone, and asks before typed text is l
   await tap(page, 'Eastern', 'radio');
   await tap(page, 'Create business');
   await expect(page.getByRole('alert')).toContainText('Did you mean 02125?');
+  await expect(page.getByRole('button', { name: 'Yes, use 02125' })).toBeInViewport();
   await shoot(page, 'short-zip');
   await tap(page, 'Yes, use 02125');
 

@@ -55,7 +55,10 @@ export function useForm({ schema, initial, onSubmit, toInput = (values) => value
   function pointOut(isAtFault) {
     haptics.error();
     const first = [...inputs.current.keys()].find(isAtFault);
-    inputs.current.get(first)?.focus?.();
+    const input = inputs.current.get(first);
+    input?.focus?.();
+    // A browser shows only the caret, which can leave the error under the footer.
+    input?.scrollIntoView?.({ block: 'center' });
   }
 
   async function send(parsed) {

@@ -38,6 +38,13 @@ async function erase(work, userId) {
   await db.updateTable('customers').set({ userId: null }).where('userId', '=', userId).execute();
   await db.updateTable('cards').set({ enteredBy: null }).where('enteredBy', '=', userId).execute();
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();
+  // The staff's notices of these jobs name them.
+  const ownJobs = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('businessId', 'in', businesses)
+    .where('customerId', '=', userId);
+  await db.deleteFrom('notifications').where('jobId', 'in', ownJobs).execute();
   await db.deleteFrom('idempotency').where('userId', '=', userId).execute();
 }
 

@@ -1,5 +1,8 @@
-import { isEnRoute } from '#domain/job-status.js';
+import { later } from '#domain/dates.js';
+import { BEFORE_DROP, isEnRoute } from '#domain/job-status.js';
 import { CREW } from '#domain/roles.js';
+
+const ACCEPTED_SWAP = BEFORE_DROP.filter((status) => status !== 'requested');
 
 function crewOf({ db, business }) {
   return db
@@ -14,7 +17,16 @@ function crewOf({ db, business }) {
 function assignedJobs({ db, business }) {
   return db
     .selectFrom('jobs')
-    .select(['id', 'number', 'driverId', 'status', 'nextStopDate', 'swapOfId'])
+    .select(['id', 'number', 'driverId', 'status', 'nextStopDate'])
+    .select((row) =>
+      row
+        .selectFrom('jobs as swap')
+        .select('swap.id')
+        .whereRef('swap.swapOfId', '=', 'jobs.id')
+        .where('swap.status', 'in', ACCEPTED_SWAP)
+        .limit(1)
+        .as('swapId'),
+    )
     .where('businessId', '=', business.id)
     .where('state', '=', 'open');
 }
@@ -22,16 +34,16 @@ function assignedJobs({ db, business }) {
 function driverView(person, jobs, { date, today }) {
   const theirs = jobs.filter(({ driverId }) => driverId === person.userId);
   const underWay = theirs.find(isEnRoute);
-  const due = theirs.filter(({ nextStopDate }) =>
-    date === today ? nextStopDate <= date : nextStopDate === date,
-  );
+  // An accepted swap stands in for the pickup that it replaces.
+  const stops = theirs.filter((job) => isEnRoute(job) || !job.swapId);
   return {
     ...person,
     status: underWay ? 'en_route' : 'idle',
     jobId: underWay?.id ?? null,
     jobNumber: underWay?.number ?? null,
-    // A swap's drop and the pickup that it replaces are one stop.
-    stops: due.filter(({ swapOfId }) => !due.some(({ id }) => id === swapOfId)).length,
+    stops: stops.filter(
+      (job) => (isEnRoute(job) ? today : later(job.nextStopDate, today)) === later(date, today),
+    ).length,
     openJobs: theirs.length,
   };
 }

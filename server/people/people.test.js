@@ -76,9 +76,18 @@ test('the crew list has live status and the stops of a day', async (context) => 
     [driver.user.id, 'en_route', job.id, 1, 2],
   );
   assert.deepEqual([olive.role, olive.status, olive.stops], ['owner', 'idle', 0]);
-  assert.equal((await listed())[0].stops, 0);
+  assert.equal((await listed())[0].stops, 1);
   await server.advance({ days: 4 });
   assert.equal((await listed())[0].stops, 2);
+});
+
+test('a swap and the pickup that it replaces count as one stop', async (context) => {
+  const { owner, book, takeTo, day } = await setUp(context);
+  const job = await takeTo(await book(), 'on_site');
+  const swap = await owner.post(`/jobs/${job.id}/swap`, { date: day(10), pickupDate: day(15) });
+  await takeTo(swap, 'scheduled');
+  const [{ stops, openJobs }] = (await owner.get(`/drivers?date=${day(10)}`)).items;
+  assert.deepEqual([stops, openJobs], [1, 2]);
 });
 
 test('a removed driver is locked out at once, and their jobs step back', async (context) => {
@@ -154,7 +163,7 @@ test('a deleted account is erased, and its invoices stay', async (context) => {
     (await owner.get(`/jobs?q=${job.number}`)).items.map(({ id }) => id),
     [job.id],
   );
-  for (const table of ['users', 'customers', 'jobs', 'jobEvents']) {
+  for (const table of ['users', 'customers', 'jobs', 'jobEvents', 'notifications']) {
     const rows = JSON.stringify(await server.app.db.selectFrom(table).selectAll().execute());
     for (const trace of [email, 'Casey', 'Gate code', '5125550100'])
       assert.ok(!rows.includes(trace), `${trace} in ${table}`);

@@ -4,7 +4,7 @@ import { Chip, Field, Row } from '../ui';
 import { ChipGroup, Suggestions, toggled } from './choices';
 import { ZipsField } from './ZipsField';
 
-const COMMON_YARDS = [10, 15, 20, 30, 40];
+const COMMON_YARDS = [10, 20, 30, 40];
 const HALF = { flex: 1, minWidth: 130 };
 
 const suggested = (t, key) => Object.values(t(`setup.${key}.suggestions`, { returnObjects: true }));

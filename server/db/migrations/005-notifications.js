@@ -15,4 +15,5 @@ export async function up(db) {
     readAt: 'text?',
   });
   await createIndex(db, 'notifications', 'inbox', ['userId', 'businessId', 'position']);
+  await createIndex(db, 'notifications', 'job', ['jobId']);
 }
