@@ -1,4 +1,5 @@
 import { useAccountSync } from '../hooks/useAccountSync';
+import { useKeptRoute } from '../hooks/useKeptRoute';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePushToken } from '../hooks/usePushToken';
 
@@ -8,6 +9,7 @@ import { usePushToken } from '../hooks/usePushToken';
  */
 export function Background() {
   useAccountSync();
+  useKeptRoute();
   useLiveUpdates();
   usePushToken();
   return null;

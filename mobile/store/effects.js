@@ -2,6 +2,7 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { setLanguage } from '../localization';
 import { tokenStore } from '../services/tokenStore';
 import { api } from './api';
+import { outboxSender } from './outbox/sender';
 import { sendRequest } from './request';
 import { selectOnline } from './slices/connectivity';
 import { selectScope, signedIn, signedOut } from './slices/session';
@@ -47,6 +48,8 @@ export function createEffects(extra) {
       }
     },
   });
+
+  on(outboxSender());
 
   return effects;
 }

@@ -26,7 +26,7 @@ export async function openStore() {
 
   const [token] = await Promise.all([
     tokenStore.read(),
-    new Promise((done) => persistStore(store, null, done)),
+    new Promise((done) => (extra.persistor = persistStore(store, null, done))),
   ]);
   store.dispatch(tokenRestored(token));
   const applyLanguage = () => setLanguage(store.getState().preferences.language);

@@ -2,8 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistReducer } from 'redux-persist';
 import { api } from './api';
 import { bookingDraftsReducer } from './slices/bookingDrafts';
+import { outboxReducer } from './outbox/slice';
+import { outboxPersistence } from './outbox/storage';
 import { connectivityReducer } from './slices/connectivity';
 import { preferencesReducer } from './slices/preferences';
+import { routesReducer } from './slices/routes';
 import { sessionReducer } from './slices/session';
 
 /**
@@ -17,7 +20,9 @@ export const createReducers = () => ({
   [api.reducerPath]: api.reducer,
   bookingDrafts: persisted('bookingDrafts', bookingDraftsReducer),
   connectivity: connectivityReducer,
+  outbox: persisted('outbox', outboxReducer, outboxPersistence()),
   preferences: persisted('preferences', preferencesReducer),
+  routes: persisted('routes', routesReducer),
   // The token is kept apart, in the secure store.
   session: persisted('session', sessionReducer, { blacklist: ['token', 'expired'] }),
 });

@@ -3,10 +3,12 @@ import multipart from '@fastify/multipart';
 import { notFound } from '#domain/refusal.js';
 import { CREW, MEMBERS } from '#domain/roles.js';
 import { idParams } from '#domain/schemas/common.js';
+import { findVisibleJob } from '../jobs/queries.js';
 import { cleanPhoto } from './clean.js';
 import { openPhotoStore } from './store.js';
 import { readUpload, UPLOAD_LIMITS } from './upload.js';
 
+/** A photo is its uploader's alone until it is attached, and then goes with its job. */
 async function maySee(scope, id) {
   const photo = await scope.db
     .selectFrom('photos')
@@ -14,7 +16,7 @@ async function maySee(scope, id) {
     .where('id', '=', id)
     .where('businessId', '=', scope.business.id)
     .executeTakeFirst();
-  return photo?.uploaderId === scope.actor.userId;
+  return photo?.jobId ? findVisibleJob(scope, photo.jobId) : photo?.uploaderId === scope.actor.userId;
 }
 
 export default async function photoRoutes(app) {

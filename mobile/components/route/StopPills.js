@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { isOverdue } from '#domain/route.js';
+import { StatusPill } from '../common';
+import { Pill, Row } from '../ui';
+
+export function WaitingPill() {
+  const { t } = useTranslation();
+  return <Pill tone="warning" icon="upload-cloud" label={t('driver.outbox.waiting')} />;
+}
+
+export function StopPills({ job, today }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap={6}>
+      <StatusPill status={job.status} />
+      {isOverdue(job, today) && (
+        <Pill
+          tone="danger"
+          icon="alert-circle"
+          label={t('driver.stop.overdue', { date: job.nextStopDate })}
+        />
+      )}
+      {job.waiting && <WaitingPill />}
+    </Row>
+  );
+}

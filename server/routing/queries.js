@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+import { addDays } from '#domain/dates.js';
+import { isEnRoute } from '#domain/job-status.js';
+import { notFound } from '#domain/refusal.js';
+import { CREW, isStaff } from '#domain/roles.js';
+import { DAYS_TO_WEIGH } from '#domain/route.js';
+import { precompile } from '../db/precompile.js';
+import { finishSummary, summaryColumns } from '../jobs/present.js';
+import { jobsWithNames } from '../jobs/queries.js';
+
+const MAX_LOADS = 50;
+
+// Staff get the driver's view too, since a route is kept on the phone.
+const driverViews = (db, slot) =>
+  jobsWithNames(db)
+    .select([...summaryColumns('driver'), 'deliveredDate', 'pickedUpDate'].map((column) => `jobs.${column}`))
+    .where('jobs.businessId', '=', slot('businessId'));
+
+const selectOpen = precompile((db, slot) =>
+  driverViews(db, slot).where('jobs.driverId', '=', slot('driverId')).where('jobs.state', '=', 'open'),
+);
+
+const selectLoads = precompile((db, slot) =>
+  driverViews(db, slot)
+    .where('jobs.pickedUpDate', '>=', slot('since'))
+    // An expression, so that the index of pickup dates is used and not the one of the driver's whole history.
+    .where(sql`coalesce("jobs"."driverId", '')`, '=', slot('driverId'))
+    .where((job) => job.or([job('jobs.pounds', 'is', null), job('jobs.pickedUpDate', '=', slot('today'))]))
+    .orderBy('jobs.pickedUpDate', 'desc')
+    .limit(MAX_LOADS),
+);
+
+function linkedJobs(db, column, ids) {
+  if (ids.length === 0) return [];
+  return db
+    .selectFrom('jobs')
+    .leftJoin('containers', 'containers.id', 'jobs.containerId')
+    .select(['jobs.id', 'number', 'status', 'state', 'swapOfId', 'containers.code as containerCode'])
+    .where(`jobs.${column}`, 'in', ids)
+    .execute();
+}
+
+/** The caller, or for staff anyone who drives: `{id, name}`. */
+export async function findDriver({ db, business, actor }, driverId = actor.userId) {
+  if (driverId !== actor.userId && !isStaff(actor.role)) throw notFound();
+  const driver = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['users.id', 'users.name'])
+    .where('businessId', '=', business.id)
+    .where('userId', '=', driverId)
+    .where('status', '=', 'active')
+    .where('role', 'in', CREW)
+    .executeTakeFirst();
+  if (!driver) throw notFound();
+  return driver;
+}
+
+/** A driver's open jobs, but for pickups that an accepted swap stands in for. */
+export async function loadStops({ db, business }, driverId) {
+  const jobs = await selectOpen(db, { businessId: business.id, driverId });
+  const awaitingSwap = jobs.filter((job) => job.swapDate && !isEnRoute(job)).map(({ id }) => id);
+  const swaps = await linkedJobs(db, 'swapOfId', awaitingSwap);
+  const covered = swaps.filter(({ state, status }) => state === 'open' && status !== 'requested');
+  const replaced = await linkedJobs(db, 'id', jobs.map(({ swapOfId }) => swapOfId).filter(Boolean));
+
+  return jobs
+    .filter(({ id }) => !covered.some(({ swapOfId }) => swapOfId === id))
+    .map((job) => {
+      job.swapOf = replaced.find(({ id }) => id === job.swapOfId) ?? null;
+      return finishSummary(job, 'driver');
+    });
+}
+
+/** What a driver picked up today, and lately without a weight. */
+export async function loadLoads({ db, business, today }, driverId) {
+  const since = addDays(today, -DAYS_TO_WEIGH);
+  const jobs = await selectLoads(db, { businessId: business.id, driverId, since, today });
+  return jobs.map((job) => finishSummary(job, 'driver'));
+}
