@@ -34,7 +34,8 @@ export function List({ query, items, header, empty = null, ...rest }) {
           <QueryState query={query}>{() => empty}</QueryState>
         </View>
       }
-      ListFooterComponent={footer}
+      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
+      ItemSeparatorComponent={Gap}
       onEndReached={query.isError ? undefined : loadMore}
       onEndReachedThreshold={3}
       initialNumToRender={6}
@@ -47,7 +48,14 @@ export function List({ query, items, header, empty = null, ...rest }) {
   );
 }
 
+// The list measures a separator with its row. A `gap` it doesn't see, and far down it then draws the wrong rows.
+function Gap() {
+  return <View style={useStyles().gap} />;
+}
+
 const useStyles = makeStyles(({ space }) => ({
-  content: { gap: space.ms, paddingHorizontal: space.md, paddingTop: space.lg },
-  header: { gap: space.ms },
+  content: { paddingHorizontal: space.md, paddingTop: space.lg },
+  header: { gap: space.ms, marginBottom: space.ms },
+  footer: { marginTop: space.ms },
+  gap: { height: space.ms },
 }));
