@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { uploadPhoto } from '../server/testing/hauler.js';
+import { connectMail } from '../server/testing/mail.js';
 import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
 
 const MARKUP = '<b>Peña</b> & <img src=x onerror="alert(1)">';
@@ -50,12 +51,21 @@ test('a customer opens an invoice and prints it, with markup still text', async 
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
 
-test('staff are told when a document cannot be mailed, and can share it', async ({ hauler, openApp }) => {
+test('Resend invoice offers Share until mail is set up, and then mails it', async ({ server, hauler, openApp }) => {
   const job = await hauler.takeTo(await hauler.book(), 'accepted');
-  const page = await openApp(hauler.owner, `documents/${job.payments[0].id}`);
-  await expect(page.getByText('Visa ending in 4242')).toBeVisible();
-  await tap(page, 'Send by email');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await tap(page, 'Actions');
+  await tap(page, /^Resend invoice/);
+  await expect(page.getByText('INV-0001', { exact: true })).toBeVisible();
   await expect(page.getByText("Email isn't set up on this server")).toBeVisible();
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
-  await shoot(page, 'receipt-staff');
+  await shoot(page, 'invoice-unmailable');
+
+  const stops = [];
+  const mail = await connectMail({ after: (stop) => stops.push(stop) }, server);
+  await tap(page, 'Send by email');
+  await expect(page.getByText(`On its way to ${hauler.customer.user.email}`)).toBeVisible();
+  await server.advance({});
+  await Promise.all(stops.map((stop) => stop()));
+  expect(mail.received.map(({ subject }) => subject)).toEqual(['Invoice INV-0001 from Made-up Hauling']);
 });

@@ -1,6 +1,6 @@
 let frame;
 
-/** A browser opens its print dialog, which can save a PDF. It names the file after the HTML's title. */
+/** A browser opens its print dialog, which can save a PDF. */
 export async function sharePdf(name, html) {
   frame?.remove();
   frame = Object.assign(document.createElement('iframe'), { title: name, srcdoc: html, inert: true });

@@ -3,6 +3,7 @@ import { conflict } from '#domain/refusal.js';
 import { endSessions } from '../auth/sessions.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
 import { endMemberships, requireSettled } from '../businesses/leave.js';
+import { forgetBookingNotices } from '../notifications/inbox.js';
 import { changeIdentity } from './profile.js';
 
 const ERASED_NAME = 'Deleted account';
@@ -35,6 +36,7 @@ async function erase(work, userId) {
     .where('businessId', 'in', businesses)
     .where('customerId', '=', userId)
     .execute();
+  await forgetBookingNotices(db, userId, businesses);
   await db.updateTable('customers').set({ userId: null }).where('userId', '=', userId).execute();
   await db.updateTable('cards').set({ enteredBy: null }).where('enteredBy', '=', userId).execute();
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();

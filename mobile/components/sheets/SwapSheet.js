@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nearestDates } from '#domain/booking-dates.js';
@@ -23,7 +23,6 @@ export function SwapSheet({ job, onClose }) {
   const { t } = useTranslation();
   const { isStaff } = useSession();
   const navigation = useNavigation();
-  const route = useRoute();
   const [size, setSize] = useState({ id: job.sizeId, label: job.sizeLabel, ...job.prices });
   const [chosen, setChosen] = useState(null);
   const [waived, setWaived] = useState(false);
@@ -32,7 +31,7 @@ export function SwapSheet({ job, onClose }) {
 
   function openSwap({ id }) {
     onClose();
-    navigation.push(route.name, { id });
+    navigation.push(isStaff ? 'JobDetail' : 'OrderTracking', { id });
   }
 
   return (

@@ -71,7 +71,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
         </Animated.View>
       </AboveKeyboard>
-      <Toasts />
+      <Toasts passive />
     </Modal>
   );
 }

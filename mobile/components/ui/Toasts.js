@@ -1,28 +1,34 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpring } from '../../hooks/useSpring';
 import { toast } from '../../services/toast';
 import { makeStyles } from '../../styles';
 import { IconTile } from './Icon';
+import { IconButton } from './IconButton';
 import { Stack } from './Layout';
 import { ICON_OF_TONE } from './Notice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Draws the current message of `services/toast`. */
-export function Toasts() {
+/**
+ * Draws the current message of `services/toast`.
+ * @param passive over a sheet, where opening another screen would leave the sheet on top of it
+ */
+export function Toasts({ passive }) {
   const current = useSyncExternalStore(toast.subscribe, toast.current);
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View aria-live="polite" style={[styles.host, { top }]}>
-      {current && <Banner key={current.message} {...current} />}
+      {current && <Banner key={current.message} {...current} onPress={!passive && current.onPress} />}
     </View>
   );
 }
 
 function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const translateY = useSpring(0, -120);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
@@ -35,13 +41,14 @@ function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Animated.View style={[styles.slide, { transform: [{ translateY }] }, !onPress && styles.untouchable]}>
-      <Frame testID="toast" style={styles.banner} {...(onPress && { onPress: open })}>
+      <Frame testID="toast" style={[styles.banner, onPress && styles.dismissible]} {...(onPress && { onPress: open })}>
         <IconTile name={icon} tone={tone} size={36} />
         <Stack flex gap={0}>
           {Boolean(title) && <Text variant="label">{title}</Text>}
           <Text variant={title ? 'small' : 'label'}>{message}</Text>
         </Stack>
       </Frame>
+      {onPress && <IconButton icon="x" label={t('common.dismiss')} onPress={toast.hide} style={styles.dismiss} />}
     </Animated.View>
   );
 }
@@ -55,6 +62,8 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
     pointerEvents: 'box-none',
   },
   slide: { width: '100%', maxWidth: size.readable, marginTop: space.sm },
+  dismissible: { paddingRight: size.target + space.xs },
+  dismiss: { position: 'absolute', top: space.sm + 1, right: space.xs },
   untouchable: { pointerEvents: 'none' },
   banner: {
     flexDirection: 'row',

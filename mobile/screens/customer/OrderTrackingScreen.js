@@ -37,6 +37,12 @@ function OrderTracking({ id, sheet, navigation }) {
   const job = query.data;
   const Sheet = (openSheet !== 'pay' || takesCards) && SHEETS.get(openSheet);
 
+  function closeSheet() {
+    setOpenSheet(null);
+    // On the web, a reload would open it again.
+    if (sheet) navigation.setParams({ sheet: undefined });
+  }
+
   function mainAction() {
     const cents = amountDue(job);
     if (cents > 0 && takesCards) {
@@ -71,7 +77,7 @@ function OrderTracking({ id, sheet, navigation }) {
               <Timeline job={job} />
             </Section>
             {job.terms && <AgreedTerms terms={job.terms} />}
-            {Sheet && <Sheet job={job} onClose={() => setOpenSheet(null)} />}
+            {Sheet && <Sheet job={job} onClose={closeSheet} />}
           </>
         )}
       </QueryState>
