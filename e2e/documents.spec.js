@@ -51,7 +51,11 @@ test('a customer opens an invoice and prints it, with markup still text', async 
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
 
-test('Resend invoice offers Share until mail is set up, and then mails it', async ({ server, hauler, openApp }) => {
+test('Resend invoice offers Share until mail is set up, and then mails it', async ({
+  server,
+  hauler,
+  openApp,
+}) => {
   const job = await hauler.takeTo(await hauler.book(), 'accepted');
   const page = await openApp(hauler.owner, `jobs/${job.id}`);
   await tap(page, 'Actions');

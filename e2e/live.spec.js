@@ -53,7 +53,6 @@ test('a banner and the bell each open their job, and reading clears the count ev
 
   await hauler.takeTo(job, 'on_site');
   await expect(bellOf(tablet)).toHaveAccessibleName('Notifications, 4 unread, live');
-  await phone.screenshot({path:'/tmp/team/scratch/live/banner.png'});
   await bellOf(phone).tap();
   await tap(phone, /Dana is on the way with your dumpster/);
   await expect(phone.getByRole('heading', { name: 'Order #1001' })).toBeVisible();

@@ -41,14 +41,20 @@ function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Animated.View style={[styles.slide, { transform: [{ translateY }] }, !onPress && styles.untouchable]}>
-      <Frame testID="toast" style={[styles.banner, onPress && styles.dismissible]} {...(onPress && { onPress: open })}>
+      <Frame
+        testID="toast"
+        style={[styles.banner, onPress && styles.dismissible]}
+        {...(onPress && { onPress: open })}
+      >
         <IconTile name={icon} tone={tone} size={36} />
         <Stack flex gap={0}>
           {Boolean(title) && <Text variant="label">{title}</Text>}
           <Text variant={title ? 'small' : 'label'}>{message}</Text>
         </Stack>
       </Frame>
-      {onPress && <IconButton icon="x" label={t('common.dismiss')} onPress={toast.hide} style={styles.dismiss} />}
+      {onPress && (
+        <IconButton icon="x" label={t('common.dismiss')} onPress={toast.hide} style={styles.dismiss} />
+      )}
     </Animated.View>
   );
 }

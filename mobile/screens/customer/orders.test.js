@@ -21,8 +21,6 @@ jest.mock('expo-file-system', () => ({
     move = (destination, options) => mockMove(this.uri, destination.uri, options);
   },
 }));
-jest.mock('react-native-maps', () => ({}));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 const mockMove = jest.fn(async () => {});
 
 const asServer = (play) => act(async () => play(FakeSocket.last));
