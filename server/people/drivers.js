@@ -1,6 +1,7 @@
 import { later } from '#domain/dates.js';
 import { BEFORE_DROP, isEnRoute } from '#domain/job-status.js';
 import { CREW } from '#domain/roles.js';
+import { dayOfStop } from '#domain/route.js';
 
 const ACCEPTED_SWAP = BEFORE_DROP.filter((status) => status !== 'requested');
 
@@ -41,9 +42,7 @@ function driverView(person, jobs, { date, today }) {
     status: underWay ? 'en_route' : 'idle',
     jobId: underWay?.id ?? null,
     jobNumber: underWay?.number ?? null,
-    stops: stops.filter(
-      (job) => (isEnRoute(job) ? today : later(job.nextStopDate, today)) === later(date, today),
-    ).length,
+    stops: stops.filter((job) => dayOfStop(job, today) === later(date, today)).length,
     openJobs: theirs.length,
   };
 }
