@@ -81,6 +81,7 @@ export const jobsOf = async ({ owner }) => {
 /** Slides fingers across the screen. Each stroke is `[from, to]`. */
 export async function slide(page, ...strokes) {
   const STEPS = 8;
+  const REST_MS = 200;
   const session = await page.context().newCDPSession(page);
   const fingers = (part) =>
     strokes.map(([from, to], id) => ({
@@ -92,6 +93,8 @@ export async function slide(page, ...strokes) {
   for (let step = 1; step <= STEPS; step += 1) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(step / STEPS) });
   }
+  // A finger that lifts while moving is a fling, and Chromium spends the next tap on stopping that.
+  await page.waitForTimeout(REST_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
