@@ -39,7 +39,7 @@ export function Photo({ id, uri, label, size = 88, style }) {
         <Icon name={broken ? 'refresh-cw' : 'image'} color="quiet" />
         {!broken && (
           <Image
-            alt={title}
+            accessibilityLabel={title}
             source={source}
             style={styles.cover}
             onError={() => setFailed({ source, online })}
@@ -49,7 +49,7 @@ export function Photo({ id, uri, label, size = 88, style }) {
       {open && (
         <FullScreen title={title} onClose={() => setOpen(false)}>
           <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
-            <Image alt={title} source={source} contentFit="contain" style={styles.fill} />
+            <Image accessibilityLabel={title} source={source} contentFit="contain" style={styles.fill} />
           </ScrollView>
         </FullScreen>
       )}

@@ -1,0 +1,163 @@
+import { MONDAY_MORNING } from '../server/testing/harness.js';
+import { uploadPhoto } from '../server/testing/hauler.js';
+import {
+  chooseAction,
+  confirm,
+  expectState,
+  fill,
+  phoneBooking,
+  reload,
+  sheetOf,
+  shown,
+} from './support/dispatch.js';
+import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+
+test.use({ serverOptions: { now: MONDAY_MORNING } });
+
+test('a refund is part or all of what was paid, and never more', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await hauler.book(), 'accepted');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Refund');
+  await fill(page, 'Reason', 'We were late');
+  await fill(page, 'Amount, with tax', '500');
+  await expect(sheetOf(page).getByRole('alert')).toContainText('$433.00');
+  await fill(page, 'Amount, with tax', '12,50');
+  await tap(page, 'Refund');
+  await expect(sheetOf(page).getByRole('alert')).toContainText('could be read two ways');
+  await fill(page, 'Amount, with tax', '33');
+  await shoot(page, 'refund');
+  await confirm(page, 'Refund $33.00');
+  await expect(page.getByRole('button', { name: /^Credit note/ })).toContainText('$33.00');
+
+  await chooseAction(page, 'Refund');
+  await tap(page, 'Everything: $400.00', 'checkbox');
+  await fill(page, 'Reason', 'Goodwill');
+  await confirm(page, 'Refund $400.00');
+  await expectState(page, 'Refunded');
+  expect(await reload(hauler, job)).toMatchObject({ paidCents: 0, invoices: [{ state: 'void' }] });
+});
+
+test('cancelling a job paid in cash leaves a refund to hand back and record', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Record cash or check');
+  await shoot(page, 'payment');
+  await confirm(page, 'Record payment');
+  await expectState(page, 'Paid');
+
+  await chooseAction(page, 'Cancel job');
+  await expect(sheetOf(page)).toContainText('$433.00');
+  await confirm(page, /^Yes, cancel job/);
+  await expectState(page, /Cancelled.*Refund due/);
+  await tap(page, 'Record refund');
+  await confirm(page, 'Refund $433.00');
+  await expectState(page, 'Refunded');
+});
+
+test('an admin types in a card for what is owed', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Charge a card');
+  await fill(page, 'Card number', '4242424242424242');
+  await page.getByRole('textbox', { name: /^Expir/ }).fill('1245');
+  await page.getByRole('textbox', { name: /CVC|Security/ }).fill('123');
+  await confirm(page, /\$433\.00/);
+  await expectState(page, 'Paid');
+  await expect(shown(page, /•••• 4242/).first()).toBeVisible();
+});
+
+test('a discount is its own line on the invoice, which can be sent again', async ({ hauler, openApp }) => {
+  const job = await hauler.book();
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Give a discount');
+  await fill(page, 'Amount before tax', '40');
+  await fill(page, 'Reason', 'Repeat customer');
+  await expect(sheetOf(page)).toContainText('Discount: Repeat customer');
+  await shoot(page, 'discount');
+  await confirm(page, 'Apply discount');
+  await tap(page, 'Accept');
+  await tap(page, 'Accept and charge $389.70');
+  await confirm(page, /^Dana Driver/);
+
+  // This server has no mail, so the invoice opens to be shared instead.
+  await chooseAction(page, 'Resend invoice');
+  await expect(page).toHaveURL(/documents/);
+  await expect(shown(page, 'Discount: Repeat customer')).toBeVisible();
+});
+
+test("fees are added from the list or by hand, and a driver's are approved or rejected", async ({
+  hauler,
+  openApp,
+}) => {
+  const { owner, driver } = hauler;
+  const { id: feeTypeId } = await owner.post('/fee-types', { label: 'Mattress', cents: 4000 });
+  const job = await hauler.takeTo(await hauler.book(), 'on_site');
+  const report = async () =>
+    driver.post(`/jobs/${job.id}/fees`, { feeTypeId, photoId: await uploadPhoto(driver) });
+  await report();
+  const page = await openApp(owner, `jobs/${job.id}`);
+
+  await expect(shown(page, 'Mattress · $40.00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'View: Mattress' }).locator('img')).toBeVisible();
+  await expectAccessible(page);
+  await shoot(page, 'detail-fee');
+  await tap(page, 'Reject');
+  await expect(shown(page, 'Fee to approve')).toHaveCount(0);
+  await report();
+  await tap(page, 'Approve');
+  await confirm(page, 'Approve · $43.30');
+
+  await chooseAction(page, 'Add a fee');
+  await tap(page, 'Mattress · $40.00', 'radio');
+  await confirm(page, 'Add fee · $43.30');
+  await chooseAction(page, 'Add a fee');
+  await fill(page, 'What it is for', 'Permit');
+  await fill(page, 'Amount before tax', '20');
+  await shoot(page, 'fee');
+  await confirm(page, 'Add fee · $21.65');
+
+  const { fees, paidCents } = await reload(hauler, job);
+  expect(fees.map(({ state }) => state).sort()).toEqual(['approved', 'approved', 'approved', 'rejected']);
+  expect(paidCents).toBe(43300 + 4330 + 4330 + 2165);
+});
+
+test('a heavy load is confirmed, then corrected, and only the difference moves', async ({
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.takeTo(await hauler.book(), 'completed');
+  await hauler.driver.post(`/jobs/${job.id}/weight`, { tons: 13 });
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await tap(page, 'Check the weight');
+  await shoot(page, 'weight');
+  await confirm(page, 'Save weight · $541.25');
+  await expect(shown(page, 'Heavy load to confirm')).toHaveCount(0);
+
+  await chooseAction(page, 'Correct weight');
+  await fill(page, 'Weight', '9000');
+  await tap(page, 'Save weight');
+  await expect(sheetOf(page).getByRole('alert')).toContainText('Did you mean 9000 pounds?');
+  await tap(page, 'Pounds', 'radio');
+  await expect(sheetOf(page)).toContainText('$460.06');
+  await confirm(page, 'Save weight');
+  expect(await reload(hauler, job)).toMatchObject({ tons: 4.5, paidCents: 43300 + 8119 });
+});
+
+test('late days that were billed can be waived, with the refund shown first', async ({
+  server,
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.book();
+  await hauler.takeTo(job, 'scheduled');
+  await server.advance({ days: 3 });
+  await hauler.takeTo(job, 'on_site');
+  await server.advance({ days: 9 });
+  expect((await hauler.takeTo(job, 'completed')).paidCents).toBe(43300 + 3248);
+
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Waive late days');
+  await expect(sheetOf(page)).toContainText('$32.48');
+  await confirm(page, 'Waive late days');
+  expect((await reload(hauler, job)).paidCents).toBe(43300);
+});
