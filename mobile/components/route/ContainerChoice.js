@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconTile, Notice, Row, Stack, Text } from '../ui';
-import { Choices } from './Choices';
+import { ChipChoices } from './ChipChoices';
 
 /** Shows the code of the container being dropped, and offers the others of its size. */
 export function ContainerChoice({ job, route, form }) {
@@ -16,7 +16,7 @@ export function ContainerChoice({ job, route, form }) {
   return (
     <>
       {choosing ? (
-        <Choices
+        <ChipChoices
           form={form}
           name="containerId"
           label={t('driver.deliver.whichContainer')}

@@ -72,4 +72,4 @@ export function SortableStops({ stops, scrollRef, onChange }) {
 
 const WORDS = { padding: space.ms, paddingRight: space.xs, justifyContent: 'center' };
 const BUTTONS = { paddingVertical: space.sm, justifyContent: 'center' };
-const HANDLE = { width: size.control, flexGrow: 1, alignItems: 'center', justifyContent: 'center' };
+const HANDLE = { width: size.control, alignItems: 'center', justifyContent: 'center' };

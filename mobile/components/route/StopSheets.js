@@ -10,7 +10,7 @@ import { useSession } from '../../hooks';
 import { selectRefused } from '../../store/outbox/slice';
 import { NO_WEIGHT, WeightField } from '../jobs/WeightField';
 import { Notice, Section } from '../ui';
-import { Choices } from './Choices';
+import { ChipChoices } from './ChipChoices';
 import { ContainerChoice } from './ContainerChoice';
 import { FormNote, FormPhoto, StopSheet, useStopForm } from './StopForm';
 import { useKeptPhoto } from './useKeptPhoto';
@@ -138,7 +138,7 @@ export function ProblemSheet({ onClose, ...stop }) {
       confirmLabel={t('driver.problem.confirm')}
       onClose={onClose}
     >
-      <Choices form={form} name="reason" label={t('driver.problem.reason')} options={reasons} />
+      <ChipChoices form={form} name="reason" label={t('driver.problem.reason')} options={reasons} />
       <FormNote form={form} />
       <FormPhoto form={form} label={t('driver.photo.optional')} />
       {isEnRoute(stop.job) && <Notice message={t('driver.problem.stepsBack')} />}
@@ -170,7 +170,7 @@ export function FeeSheet({ route, onClose, ...stop }) {
       confirmLabel={charges ? t('driver.fee.charge', { cents: fee.cents }) : t('driver.fee.confirm')}
       onClose={onClose}
     >
-      <Choices form={form} name="feeTypeId" label={t('driver.fee.which')} options={options} />
+      <ChipChoices form={form} name="feeTypeId" label={t('driver.fee.which')} options={options} />
       <FormPhoto form={form} label={t('driver.photo.label')} hint={t('driver.fee.photoHint')} />
       <FormNote form={form} />
       {!isStaff && <Notice message={t('driver.fee.approval')} />}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nextDriverMove } from '#domain/job-status.js';
 import { refusalText } from '#domain/refusal.js';
+import { prefetch } from '../../services/prefetch';
 import { toast } from '../../services/toast';
 import { loadCamera } from '../photos/PhotoField';
 import { ConfirmSheet } from '../ui';
@@ -51,8 +52,7 @@ export function useStopSteps(route, { onFinished } = {}) {
   const [opened, setOpened] = useState(null);
   const setOut = useSetOut();
 
-  // Fetched now, while there may still be a signal.
-  useEffect(() => void loadCamera().catch(() => {}), []);
+  useEffect(() => prefetch(loadCamera), []);
 
   const open = (name, job) => setOpened({ name, job, route });
   const close = () => setOpened(null);

@@ -1,25 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useSession } from '../../hooks';
 import { useCloseBusinessMutation, useDeleteAccountMutation } from '../../store/endpoints/account';
 import { signOut } from '../../store/endpoints/session';
+import { selectUnsent } from '../../store/outbox/slice';
 import { ExportButtons } from '../reports';
+import { UnsentChanges } from '../route/UnsentChanges';
 import { ConfirmSheet, Menu, MenuRow, Section } from '../ui';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { role } = useSession();
+  const hasUnsent = useSelector(selectUnsent).length > 0;
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
   return (
     <Section title={t('settings.account')}>
+      {/* Here too, since someone removed from their business has no Route to find their photos on. */}
+      <UnsentChanges />
       <Menu>
         <MenuRow
           icon="log-out"
           tone="neutral"
           title={t('auth.signOut')}
+          subtitle={hasUnsent && t('driver.outbox.afterSignOut')}
           onPress={() => dispatch(signOut())}
         />
         {role === 'owner' && (

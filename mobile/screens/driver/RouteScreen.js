@@ -14,11 +14,10 @@ import { useStopSteps } from '../../components/route/useStopSteps';
 import { Button, Section, Segmented } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
 import { useDriverRoute } from '../../hooks/useDriverRoute';
-import { selectWaiting } from '../../store/outbox/slice';
+import { prefetch } from '../../services/prefetch';
+import { selectUnsent } from '../../store/outbox/slice';
 
-// On the web, these are fetched while there may still be a signal.
-const fetchNextScreens = () =>
-  Promise.allSettled([import('./StopDetailScreen'), import('./StopOrderScreen')]);
+const NEXT_SCREENS = [() => import('./StopDetailScreen'), () => import('./StopOrderScreen')];
 
 export default function RouteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -29,9 +28,9 @@ export default function RouteScreen({ navigation, route: { params } }) {
   const query = useDriverRoute(driverId);
   const route = query.data;
   const steps = useStopSteps(route);
-  const unsent = useSelector(selectWaiting).length;
+  const unsent = useSelector(selectUnsent).filter(({ refusal }) => !refusal?.kept).length;
   const [daysAhead, setDaysAhead] = useState(0);
-  useEffect(() => void fetchNextScreens(), []);
+  useEffect(() => prefetch(...NEXT_SCREENS), []);
 
   const day = route && addDays(route.today, daysAhead);
   const sent = unsent > 0 ? t('driver.outbox.unsent', { count: unsent }) : t('driver.outbox.allSent');

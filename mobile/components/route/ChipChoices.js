@@ -2,7 +2,7 @@ import { size, space } from '../../styles';
 import { Chip, FieldError, Row, Stack, Text } from '../ui';
 
 /** One of several `{value, label}` for a form's field, sized for gloves. */
-export function Choices({ form, name, label, options }) {
+export function ChipChoices({ form, name, label, options }) {
   return (
     <Stack gap={6}>
       <Text variant="label">{label}</Text>
