@@ -3,12 +3,10 @@ const { version } = require('./package.json');
 const GREEN = '#047857';
 
 // Settings for a phone build. docs/phones.md explains them.
-const {
-  SERVER_URL,
-  APP_ID = 'com.example.dumpsterhauling',
-  APP_NAME = 'Dumpster Hauling',
-  GOOGLE_MAPS_API_KEY,
-} = process.env;
+const SERVER_URL = process.env.SERVER_URL;
+const APP_ID = process.env.APP_ID ?? 'com.example.dumpsterhauling';
+const APP_NAME = process.env.APP_NAME ?? 'Dumpster Hauling';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 // Only an HTTPS server can vouch for the app, which the phones require before they hand it that server's links.
 const linkHost = SERVER_URL?.startsWith('https://') ? new URL(SERVER_URL).hostname : undefined;
