@@ -16,8 +16,11 @@ export function searchWords(query) {
   return foldText(query).split(' ').filter(Boolean);
 }
 
-/** What a search looks through. */
+// People also look a number up without its area code, or by its last four digits.
+const phoneWords = (text) => text.replace(/^\+1(\d{3}(\d{3}(\d{4})))$/, '$1 $2 $3');
+
+/** What a search looks through: words, each after a space. */
 export const searchableText = (...parts) =>
-  foldText(parts.map((part) => String(part ?? '').replace(/^\+1(?=\d{10}$)/, '')).join(' '));
+  ` ${foldText(parts.map((part) => phoneWords(String(part ?? ''))).join(' '))}`;
 
 export const firstName = (name) => name?.trim().split(/\s+/)[0] ?? null;

@@ -1,7 +1,7 @@
 import { conflict, notFound, Refusal } from '#domain/refusal.js';
 import { copyToJobs } from './job-copies.js';
 import { describePerson, isEnteredByStaff, recordsOfPerson } from './people.js';
-import { customerSearchText, findCustomer, findNamedCustomer, linkCustomerRecords } from './records.js';
+import { editRecord, findCustomer, findNamedCustomer, linkCustomerRecords } from './records.js';
 
 const updateRecords = ({ db, business }, ids, values) =>
   db
@@ -51,7 +51,7 @@ async function changeRecord(work, record, changes) {
   const changed = { ...record, ...changes };
   const entered = isEnteredByStaff(record);
   if (entered && changed.phone !== record.phone) await checkPhone(work, record, changed.phone);
-  await updateRecords(work, [record.id], { ...changes, searchText: customerSearchText(changed) });
+  await editRecord(work, record, changes);
   // A link rests on a shared phone or email, so correcting a mistyped one ends it.
   if (entered && record.userId && !(await matchesAccount(work, changed))) await dropLink(work, record);
   await copyToJobs(work, record, changed);

@@ -1,4 +1,4 @@
-import { jobSearchText, openJob, saveJob } from '../jobs/store.js';
+import { openJob, relabelJob, saveJob } from '../jobs/store.js';
 
 /** Jobs keep a copy of their customer's name and phone. Issued invoices never change. */
 export async function copyToJobs(work, record, { name, phone }) {
@@ -6,7 +6,7 @@ export async function copyToJobs(work, record, { name, phone }) {
   const { db, business } = work;
   const jobs = await db
     .selectFrom('jobs')
-    .select(['id', 'number', 'version', 'state', 'address', 'contactPhone'])
+    .selectAll()
     .where('businessId', '=', business.id)
     .where('customerId', '=', record.id)
     .execute();
@@ -15,11 +15,7 @@ export async function copyToJobs(work, record, { name, phone }) {
     // A job may have a site contact of its own.
     const contactPhone = phone && job.contactPhone === record.phone ? phone : job.contactPhone;
     const copy = { customerName: name, contactPhone };
-    if (job.state === 'open') {
-      await saveJob(work, await openJob(work, job.id), copy);
-    } else {
-      const columns = { ...copy, searchText: jobSearchText({ ...job, ...copy }), version: job.version + 1 };
-      await db.updateTable('jobs').set(columns).where('id', '=', job.id).execute();
-    }
+    if (job.state === 'open') await saveJob(work, await openJob(work, job.id), copy);
+    else await relabelJob(work, job, copy);
   }
 }

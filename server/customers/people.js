@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 import { notFound } from '#domain/refusal.js';
-import { searchWords } from '#domain/text.js';
+import { planSearch } from '../search/terms.js';
 import { findCustomer, recordsOf } from './records.js';
 
 export const isEnteredByStaff = (record) => record.id !== record.userId;
@@ -69,9 +69,7 @@ function personView(records, unsettled) {
 /** People in order of name. The cursor is the id of the last record shown. */
 export async function listPeople(scope, { q, limit, cursor }) {
   const { db, business } = scope;
-  const words = searchWords(q);
-  const matches = (table) => (row) =>
-    row.and(words.map((word) => row(`${table}.searchText`, 'like', `%${word}%`)));
+  const { matches, narrow } = await planSearch(db, 'customers', business.id, q);
   // Joining '' to the business keeps SQLite on the index of accounts, off the long one of names.
   const earlierMatchOfSamePerson = db
     .selectFrom('customers as twin')
@@ -84,7 +82,7 @@ export async function listPeople(scope, { q, limit, cursor }) {
   if (cursor && !last) throw notFound();
 
   const found = await recordsOf(scope)
-    .where(matches('customers'))
+    .where(narrow)
     .where((row) => row.not(row.exists(earlierMatchOfSamePerson)))
     .$if(Boolean(last), (query) => query.where(sql`("searchText", "id") > (${last.searchText}, ${last.id})`))
     .orderBy('searchText')

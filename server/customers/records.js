@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '#domain/refusal.js';
 import { searchableText } from '#domain/text.js';
+import { reindex } from '../search/terms.js';
 
 export const recordsOf = ({ db, business }) =>
   db.selectFrom('customers').selectAll().where('businessId', '=', business.id);
@@ -9,9 +10,9 @@ export const customerSearchText = ({ name, phone, email }) => searchableText(nam
 
 export const findCustomer = (scope, id) => recordsOf(scope).where('id', '=', id).executeTakeFirst();
 
-function insertCustomer(work, { id, userId, name, phone, email }) {
+async function insertCustomer(work, { id, userId, name, phone, email }) {
   const person = { name, phone: phone ?? null, email: email ?? null };
-  return work.db
+  const record = await work.db
     .insertInto('customers')
     .values({
       businessId: work.business.id,
@@ -23,6 +24,20 @@ function insertCustomer(work, { id, userId, name, phone, email }) {
     })
     .returningAll()
     .executeTakeFirst();
+  await reindex(work.db, 'customers', record);
+  return record;
+}
+
+/** Changes a record's name, phone or email. */
+export async function editRecord({ db }, record, changes) {
+  const columns = { ...changes, searchText: customerSearchText({ ...record, ...changes }) };
+  await db
+    .updateTable('customers')
+    .set(columns)
+    .where('businessId', '=', record.businessId)
+    .where('id', '=', record.id)
+    .execute();
+  await reindex(db, 'customers', { ...record, ...columns }, record.searchText);
 }
 
 /** The record of someone who books for themselves. */

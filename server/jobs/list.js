@@ -1,38 +1,46 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { searchWords } from '#domain/text.js';
+import { POUNDS_PER_TON } from '#domain/weight.js';
+import { jsonText } from '../db/dialect.js';
 import { precompile } from '../db/precompile.js';
+import { planSearch } from '../search/terms.js';
+import { touchingDates } from './date-filter.js';
 import { VIEW_FILTERS } from './filters.js';
 import { finishSummary, summaryColumns } from './present.js';
 import { jobsWithNames } from './queries.js';
 
-const MAX_SEARCH_WORDS = 8;
+const EMPTY_PAGE = JSON.stringify({ items: [], nextCursor: null });
 
 const COMPARISONS = {
   businessId: ['jobs.businessId', '='],
   state: ['jobs.state', '='],
-  from: ['jobs.pickupDate', '>='],
-  to: ['jobs.dropDate', '<='],
   driverId: ['jobs.driverId', '='],
   zoneId: ['jobs.zoneId', '='],
   cursor: ['jobs.number', '<'],
 };
 
-const numbered = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix}${index}`);
-
-function buildQuery({ role, view, compared, wordCount, customerCount }) {
-  return precompile((db, slot) => {
-    let query = jobsWithNames(db).select(summaryColumns(role).map((column) => `jobs.${column}`));
-    for (const name of compared) query = query.where(...COMPARISONS[name], slot(name));
-    for (const name of numbered('word', wordCount))
-      query = query.where('jobs.searchText', 'like', slot(name));
-    if (customerCount)
-      query = query.where('jobs.customerId', 'in', numbered('customer', customerCount).map(slot));
-    if (view) query = query.where((job) => VIEW_FILTERS[view](job, slot('today')));
-    return query.orderBy('jobs.number', 'desc').limit(slot('limit'));
+// The database writes a page's JSON in a third of the time that building objects and serialising them takes.
+const summaryJson = (db, role) =>
+  jsonText(db, {
+    ...Object.fromEntries(summaryColumns(role).map((column) => [column, sql.ref(`jobs.${column}`)])),
+    containerCode: sql.ref('containers.code'),
+    driverName: sql.ref('drivers.name'),
+    tons: sql`"jobs"."pounds" / ${sql.raw(POUNDS_PER_TON.toFixed(1))}`,
   });
+
+function pageQuery(db, { role, view, compared }, valueOf) {
+  let query = jobsWithNames(db)
+    .clearSelect()
+    .select(['jobs.number', summaryJson(db, role).as('json')]);
+  for (const name of compared) query = query.where(...COMPARISONS[name], valueOf(name));
+  if (view) query = query.where((job) => VIEW_FILTERS[view](job, valueOf('today')));
+  return query.orderBy('jobs.number', 'desc').limit(valueOf('limit'));
 }
 
-const queriesByShape = new LRUCache({ max: 500, memoMethod: (shape) => buildQuery(JSON.parse(shape)) });
+const plainQueries = new LRUCache({
+  max: 500,
+  memoMethod: (shape) => precompile((db, slot) => pageQuery(db, JSON.parse(shape), slot)),
+});
 
 /** The ids of one person's records in a business, given their user id or the id of one record. */
 export async function customerRecordIds(db, businessId, { userId, customerId }) {
@@ -42,27 +50,46 @@ export async function customerRecordIds(db, businessId, { userId, customerId }) 
   return (await records.where('userId', '=', owner).execute()).map(({ id }) => id);
 }
 
-async function customersToShow(db, { role, userId, businessId }, customerId) {
-  if (role === 'customer') return customerRecordIds(db, businessId, { userId });
-  return customerId && customerRecordIds(db, businessId, { customerId });
+/** The filters that first need a look-up of their own. */
+async function lookUpConditions(db, { role, userId, businessId }, { q, from, to, customerId }) {
+  const conditions = [];
+  if (role === 'customer' || customerId) {
+    const ids = await customerRecordIds(db, businessId, role === 'customer' ? { userId } : { customerId });
+    conditions.push((job) => (ids.length > 0 ? job('jobs.customerId', 'in', ids) : job.lit(false)));
+  }
+  if (q) conditions.push((await planSearch(db, 'jobs', businessId, q)).narrow);
+  if (from || to) conditions.push(await touchingDates(db, businessId, { from, to }));
+  return conditions;
 }
 
-/** A page of the jobs that the actor may see, newest first. */
-export async function listJobs({ db, actor, today }, { q, view, customerId, limit, ...filters }) {
+/** A page of the jobs that the actor may see, newest first, as JSON text. */
+export async function jobsPageJson({ db, actor, today }, { view, limit, ...filters }) {
   const { role, userId, businessId } = actor;
-  const customerIds = await customersToShow(db, actor, customerId);
-  if (customerIds?.length === 0 || (role === 'driver' && view === 'unpaid'))
-    return { items: [], nextCursor: null };
-
+  if (role === 'driver' && view === 'unpaid') return EMPTY_PAGE;
   const values = { ...filters, businessId, today, limit: limit + 1 };
   if (role === 'driver') values.driverId = userId;
-  const searched = q ? searchWords(q).slice(0, MAX_SEARCH_WORDS) : [];
-  searched.forEach((word, index) => (values[`word${index}`] = `%${word}%`));
-  customerIds?.forEach((id, index) => (values[`customer${index}`] = id));
 
-  const compared = Object.keys(COMPARISONS).filter((name) => values[name] !== undefined);
-  const shape = { role, view, compared, wordCount: searched.length, customerCount: customerIds?.length };
-  const rows = await queriesByShape.memo(JSON.stringify(shape))(db, values);
-  const items = rows.slice(0, limit).map((row) => finishSummary(row, role));
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1).number) : null };
+  const shape = {
+    role,
+    view,
+    compared: Object.keys(COMPARISONS).filter((name) => values[name] !== undefined),
+  };
+  const conditions = await lookUpConditions(db, actor, filters);
+  const rows = await (conditions.length === 0
+    ? plainQueries.memo(JSON.stringify(shape))(db, values)
+    : conditions
+        .reduce(
+          (query, condition) => query.where(condition),
+          pageQuery(db, shape, (name) => values[name]),
+        )
+        .execute());
+
+  const page = rows.slice(0, limit);
+  const items = page.map(({ json }) =>
+    role === 'customer' ? JSON.stringify(finishSummary(JSON.parse(json), role)) : json,
+  );
+  const nextCursor = rows.length > limit ? String(page.at(-1).number) : null;
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
+
+export const listJobs = async (scope, query) => JSON.parse(await jobsPageJson(scope, query));

@@ -4,7 +4,7 @@ import { id, idParams } from '#domain/schemas/common.js';
 import { actionBodies, actionQuery, feeDecision, jobsQuery } from '#domain/schemas/jobs.js';
 import { actOnJob, resolveAlert } from './actions.js';
 import { decideFee } from './fees.js';
-import { listJobs } from './list.js';
+import { jobsPageJson } from './list.js';
 import { replyWithJob, viewJob } from './reply.js';
 import { openJob, saveJob } from './store.js';
 import { defineJobTasks } from './tasks.js';
@@ -13,10 +13,11 @@ export default async function jobRoutes(app) {
   defineJobTasks(app);
   const config = { access: MEMBERS };
 
-  app.get('/jobs', { config, schema: { querystring: jobsQuery } }, async (request) => {
+  app.get('/jobs', { config, schema: { querystring: jobsQuery } }, async (request, reply) => {
     // Only a named view needs the business's today.
     const scope = request.query.view ? await request.read() : { db: app.db, actor: request.actor };
-    return listJobs(scope, request.query);
+    reply.type('application/json');
+    return jobsPageJson(scope, request.query);
   });
 
   app.get('/jobs/:id', { config, schema: { params: idParams } }, async (request) => {

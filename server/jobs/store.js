@@ -1,10 +1,12 @@
 // A change opens a job, edits it and its lists as plain objects, and saves it. Saving writes what differs,
 // works out every column that follows from others, keeps the job's timers, and tells whoever is watching.
+import { daysBetween } from '#domain/dates.js';
 import { nextStopDate, stateOf } from '#domain/job-status.js';
 import { billed, paidCents, paymentStateOf } from '#domain/ledger.js';
 import { quoteRental } from '#domain/quote.js';
 import { notFound } from '#domain/refusal.js';
 import { searchableText } from '#domain/text.js';
+import { reindex } from '../search/terms.js';
 import { loadJobRecord } from './queries.js';
 import { syncTimers, timersOf } from './timers.js';
 
@@ -72,8 +74,7 @@ export function startJob(work, fields) {
   return job;
 }
 
-export const jobSearchText = (job) =>
-  searchableText(job.number, job.customerName, job.contactPhone, job.address);
+const jobSearchText = (job) => searchableText(job.number, job.customerName, job.contactPhone, job.address);
 
 function derivedColumns(job, { now, today }) {
   const paid = paidCents(job);
@@ -82,6 +83,7 @@ function derivedColumns(job, { now, today }) {
   return {
     state: stateOf(job.status),
     nextStopDate: nextStopDate(job),
+    rentalDays: daysBetween(job.dropDate, job.pickupDate),
     finalCents: job.status === 'completed' ? job.quoteCents + extrasCents : null,
     totalCents: job.status === 'requested' ? quoteRental(job).totalCents : billed(job),
     paidCents: paid,
@@ -121,6 +123,7 @@ export async function saveJob(work, job, changes) {
   const before = lastSaved.get(job);
   const saved = { row: rowOf(job), timers: timersOf(job, work.business) };
   await writeRow(work.db, 'jobs', saved.row, before?.row);
+  await reindex(work.db, 'jobs', job, before?.row.searchText);
   lastSaved.set(job, saved);
   for (const [list, table] of Object.entries(LISTS)) {
     for (const item of job[list]) {
@@ -131,6 +134,13 @@ export async function saveJob(work, job, changes) {
   await syncTimers(work, job, saved.timers, before?.timers);
   announce(work, job, before?.row);
   return job;
+}
+
+/** Corrects who a finished job was for, without loading all that belongs to it. `row` is its row in jobs. */
+export async function relabelJob({ db }, row, changes) {
+  const columns = { ...changes, searchText: jobSearchText({ ...row, ...changes }), version: row.version + 1 };
+  await db.updateTable('jobs').set(columns).where('id', '=', row.id).execute();
+  await reindex(db, 'jobs', { ...row, ...columns }, row.searchText);
 }
 
 /** The next of a business's numbers. A refused change rolls it back, so they run without gaps. */

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import { conflict } from '#domain/refusal.js';
 import { endSessions } from '../auth/sessions.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
 import { endMemberships, requireSettled } from '../businesses/leave.js';
 import { forgetBookingNotices } from '../notifications/inbox.js';
+import { relabelJob } from '../jobs/store.js';
 import { changeIdentity } from './profile.js';
 
 const ERASED_NAME = 'Deleted account';
@@ -25,28 +25,19 @@ async function erase(work, userId) {
   const { db, now } = work;
   await changeIdentity(work, userId, { name: ERASED_NAME, phone: null, email: null, deletedAt: now });
   const businesses = db.selectFrom('memberships').select('businessId').where('userId', '=', userId);
-  await db
-    .updateTable('jobs')
-    .set({
-      customerName: ERASED_NAME,
-      contactPhone: '',
-      instructions: '',
-      searchText: sql`cast("number" as text)`,
-    })
+  const ownJobs = db
+    .selectFrom('jobs')
     .where('businessId', 'in', businesses)
-    .where('customerId', '=', userId)
-    .execute();
+    .where('customerId', '=', userId);
+  for (const job of await ownJobs.selectAll().execute()) {
+    await relabelJob(work, job, { customerName: ERASED_NAME, contactPhone: '', instructions: '' });
+  }
   await forgetBookingNotices(db, userId, businesses);
   await db.updateTable('customers').set({ userId: null }).where('userId', '=', userId).execute();
   await db.updateTable('cards').set({ enteredBy: null }).where('enteredBy', '=', userId).execute();
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();
   // The staff's notices of these jobs name them.
-  const ownJobs = db
-    .selectFrom('jobs')
-    .select('id')
-    .where('businessId', 'in', businesses)
-    .where('customerId', '=', userId);
-  await db.deleteFrom('notifications').where('jobId', 'in', ownJobs).execute();
+  await db.deleteFrom('notifications').where('jobId', 'in', ownJobs.select('id')).execute();
   await db.deleteFrom('idempotency').where('userId', '=', userId).execute();
 }
 

@@ -1,7 +1,7 @@
 import { conflict } from '#domain/refusal.js';
 import { methodOf } from '../auth/senders.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
-import { customerSearchText, linkCustomerRecords } from '../customers/records.js';
+import { editRecord, linkCustomerRecords } from '../customers/records.js';
 
 const NOTIFY_COLUMNS = { jobs: 'notifyJobs', payments: 'notifyPayments', reminders: 'notifyReminders' };
 
@@ -21,12 +21,12 @@ const updateUser = ({ db }, id, columns) =>
 export async function changeIdentity(work, userId, columns) {
   const user = await updateUser(work, userId, columns);
   const { name, phone, email } = user;
-  await work.db
-    .updateTable('customers')
-    .set({ name, phone, email, searchText: customerSearchText(user) })
+  const ownRecords = work.db
+    .selectFrom('customers')
+    .selectAll()
     .where('userId', '=', userId)
-    .where('id', '=', userId)
-    .execute();
+    .where('id', '=', userId);
+  for (const record of await ownRecords.execute()) await editRecord(work, record, { name, phone, email });
   return user;
 }
 

@@ -51,6 +51,7 @@ export async function up(db) {
     instructions: 'text',
     dropDate: 'text',
     pickupDate: 'text',
+    rentalDays: 'int',
     pickupRequestedDate: 'text?',
     deliveredDate: 'text?',
     pickedUpDate: 'text?',
@@ -93,6 +94,8 @@ export async function up(db) {
   await createIndex(db, 'jobs', 'zone', ['businessId', 'zoneId', 'state', 'number']);
   await createIndex(db, 'jobs', 'booked', ['businessId', 'bookedDate', 'number']);
   await createIndex(db, 'jobs', 'picked_up', ['businessId', 'pickedUpDate', 'deliveredDate']);
+  await createIndex(db, 'jobs', 'dates', ['businessId', 'pickupDate', 'dropDate', 'number']);
+  await createIndex(db, 'jobs', 'length', ['businessId', 'rentalDays']);
   await createIndex(db, 'jobs', 'swap', ['swapOfId'], { where: sql`"swapOfId" is not null` });
   await createIndex(db, 'jobs', 'holding', ['businessId', 'sizeId'], {
     where: sql`("state" = 'open' or "stranded" = 1)`,
