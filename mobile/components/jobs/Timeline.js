@@ -28,7 +28,8 @@ export function lookOf({ kind, fromStatus, toStatus }) {
 export function Timeline({ job }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const events = [...job.events].reverse();
+  // The list keeps the render functions that it was first given, so each event carries all that they need.
+  const events = job.events.map((event, index) => ({ ...event, last: index === 0 })).reverse();
   return (
     <Card testID="timeline">
       {/* The list makes its detail column one button, which would swallow the photos' own. So that column
@@ -41,7 +42,7 @@ export function Timeline({ job }) {
         lineWidth={LINE}
         renderCircle={(event) => <Marker {...lookOf(event)} />}
         renderDetail={() => null}
-        renderTime={(event, index) => <Entry event={event} last={index === events.length - 1} />}
+        renderTime={(event) => <Entry {...event} />}
         style={styles.natural}
         rowContainerStyle={styles.natural}
         eventContainerStyle={[styles.natural, styles.line]}
@@ -60,7 +61,7 @@ function Marker({ icon, tone }) {
   );
 }
 
-function Entry({ event: { text, note, photoId, actorName, at }, last }) {
+function Entry({ text, note, photoId, actorName, at, last }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();

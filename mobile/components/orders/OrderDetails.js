@@ -51,7 +51,9 @@ export function OrderPrice({ job }) {
           label={t(`paymentState.${job.paymentState}`)}
           value={card ? t('payment.savedCard', card) : ''}
         />
-        {paidCents > 0 && <ValueRow label={t('orders.paid')} value={money(paidCents)} />}
+        {paidCents > 0 && paidCents !== quote.totalCents && (
+          <ValueRow label={t('orders.paid')} value={money(paidCents)} />
+        )}
         {balanceCents > 0 && (
           <ValueRow label={t('sheets.money.owed')} value={money(balanceCents)} color="warning" />
         )}
