@@ -11,6 +11,9 @@ import { Button, Row, Section } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
 import { useGetHomeQuery } from '../../store/endpoints/home';
 
+// A driver may be waiting on these, so they come before new requests.
+const isFromTheRoad = ({ kind }) => kind === 'problem' || kind === 'stranded';
+
 export default function HomeScreen({ navigation }) {
   const { business } = useSession();
   const format = useFormat();
@@ -40,6 +43,8 @@ function Today({
 }) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const others = alerts.filter((group) => !isFromTheRoad(group));
+  const draw = (group) => <AlertGroup key={group.kind} group={group} onAction={onAction} />;
   const allRequests = counts.new > requests.length && (
     <Button
       size="small"
@@ -76,6 +81,7 @@ function Today({
           onPress={() => navigation.navigate('Route')}
         />
       </Row>
+      {alerts.filter(isFromTheRoad).map(draw)}
       {requests.length > 0 && (
         <Section title={t('dispatch.home.requests')} action={allRequests}>
           {requests.map((job) => (
@@ -83,13 +89,7 @@ function Today({
           ))}
         </Section>
       )}
-      {alerts.length > 0 && (
-        <Section title={t('dispatch.home.alerts')}>
-          {alerts.map((group) => (
-            <AlertGroup key={group.kind} group={group} onAction={onAction} />
-          ))}
-        </Section>
-      )}
+      {others.length > 0 && <Section title={t('dispatch.home.alerts')}>{others.map(draw)}</Section>}
       {booked && requests.length + alerts.length === 0 && (
         <EmptyState
           icon="check-circle"
