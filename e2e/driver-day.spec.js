@@ -83,6 +83,8 @@ test('with the camera denied, the photo comes from the library, for the containe
   hauler,
 }) => {
   const job = await stopToday(hauler, 'en_route_drop');
+  const codes = Array.from({ length: 14 }, (_, index) => `B-${index + 1}`);
+  await hauler.owner.post('/containers', { sizeId: hauler.size.id, codes });
   const driver = await openApp(hauler.driver, '', { permissions: [] });
   await tap(driver, 'Delivered');
   await tap(driver, 'Confirm delivery');
@@ -108,10 +110,15 @@ test('with the camera denied, the photo comes from the library, for the containe
   );
   await expect(driver.getByRole('button', { name: 'View: Delivery photo' })).toBeVisible();
 
+  // A slip of the thumb doesn't cost the photo.
+  await tap(driver, 'Close');
+  await tap(driver, 'Keep editing');
+
   await tap(driver, 'Change the container');
-  await tap(driver, 'C-3', 'radio');
+  await driver.getByLabel('Find a container by its code').fill('b 14');
+  await tap(driver, 'B-14', 'radio');
   await tap(driver, 'Confirm delivery');
-  await expect.poll(() => reload(hauler, job)).toMatchObject({ status: 'on_site', containerCode: 'C-3' });
+  await expect.poll(() => reload(hauler, job)).toMatchObject({ status: 'on_site', containerCode: 'B-14' });
 
   const { photoUrl } = (await reload(hauler, job)).events.findLast(({ photoId }) => photoId);
   const photo = await driver.request.get(photoUrl, {

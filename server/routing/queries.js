@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
-import { isEnRoute } from '#domain/job-status.js';
+import { isEnRoute, ON_SITE } from '#domain/job-status.js';
 import { notFound } from '#domain/refusal.js';
 import { CREW, isStaff } from '#domain/roles.js';
 import { DAYS_TO_WEIGH } from '#domain/route.js';
 import { precompile } from '../db/precompile.js';
 import { finishSummary, summaryColumns } from '../jobs/present.js';
-import { jobsWithNames } from '../jobs/queries.js';
+import { HOLDING, jobsWithNames } from '../jobs/queries.js';
 
 const MAX_LOADS = 50;
 
@@ -28,6 +28,23 @@ const selectLoads = precompile((db, slot) =>
     .where((job) => job.or([job('jobs.pounds', 'is', null), job('jobs.pickedUpDate', '=', slot('today'))]))
     .orderBy('jobs.pickedUpDate', 'desc')
     .limit(MAX_LOADS),
+);
+
+const selectCodes = precompile((db, slot) =>
+  db
+    .selectFrom('containers')
+    .select(['id', 'sizeId', 'code'])
+    .where('businessId', '=', slot('businessId'))
+    .where(sql`coalesce("manualState", '')`, '<>', 'retired'),
+);
+
+const selectOut = precompile((db, slot) =>
+  db
+    .selectFrom('jobs')
+    .select('containerId')
+    .where('businessId', '=', slot('businessId'))
+    .where(HOLDING)
+    .where((job) => job.or([job('status', 'in', ON_SITE), job('stranded', '=', 1)])),
 );
 
 function linkedJobs(db, column, ids) {
@@ -77,4 +94,11 @@ export async function loadLoads({ db, business, today }, driverId) {
   const since = addDays(today, -DAYS_TO_WEIGH);
   const jobs = await selectLoads(db, { businessId: business.id, driverId, since, today });
   return jobs.map((job) => finishSummary(job, 'driver'));
+}
+
+/** The containers that a driver could drop. `out` ones are recorded as standing on a site. */
+export async function loadContainerCodes({ db, business }) {
+  const values = { businessId: business.id };
+  const out = new Set((await selectOut(db, values)).map(({ containerId }) => containerId));
+  return (await selectCodes(db, values)).map((container) => ({ ...container, out: out.has(container.id) }));
 }

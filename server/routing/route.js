@@ -4,18 +4,14 @@ import { isStaff } from '#domain/roles.js';
 import { arrange, dayOfStop, inStopOrder, isOverdue, legsOf, stopsOn } from '#domain/route.js';
 import { FEE_TYPES } from '../catalog/kinds.js';
 import { listItems } from '../catalog/queries.js';
-import { listContainers } from '../fleet/views.js';
 import { openJob, saveJob } from '../jobs/store.js';
-import { findDriver, loadLoads, loadStops } from './queries.js';
+import { findDriver, loadContainerCodes, loadLoads, loadStops } from './queries.js';
 
 /** What the forms of a stop offer. Only staff, whose fees are charged at once, get the prices. */
 async function loadChoices(scope) {
-  const containers = await listContainers(scope);
   const feeTypes = await listItems(scope, FEE_TYPES);
   return {
-    containers: containers
-      .filter(({ state }) => state !== 'retired')
-      .map(({ id, sizeId, code, state }) => ({ id, sizeId, code, state })),
+    containers: await loadContainerCodes(scope),
     feeTypes: feeTypes
       .filter(({ active }) => active)
       .map(({ id, label, cents }) => ({ id, label, ...(isStaff(scope.actor.role) && { cents }) })),

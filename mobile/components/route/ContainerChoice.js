@@ -1,7 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconTile, Notice, Row, Stack, Text } from '../ui';
+import { Button, Card, IconTile, Notice, Row, SearchField, Stack, Text } from '../ui';
 import { ChipChoices } from './ChipChoices';
+
+const MAX_CODES_SHOWN = 12;
+
+const plain = (code) => code.toUpperCase().replace(/[\s-]/g, '');
+const yardFirst = (one, other) =>
+  one.out - other.out || one.code.length - other.code.length || one.code.localeCompare(other.code);
+
+function CodePicker({ containers, form }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const matches = containers.filter(({ code }) => plain(code).includes(plain(typed))).sort(yardFirst);
+  const chosen = containers.filter(({ id }) => id === form.values.containerId);
+  const shown = new Set([...matches.slice(0, MAX_CODES_SHOWN), ...chosen]);
+  return (
+    <>
+      {containers.length > MAX_CODES_SHOWN && (
+        <SearchField label={t('driver.deliver.findCode')} value={typed} onChangeText={setTyped} />
+      )}
+      <ChipChoices
+        form={form}
+        name="containerId"
+        label={t('driver.deliver.whichContainer')}
+        options={[...shown].map(({ id, code }) => ({ value: id, label: code }))}
+      />
+    </>
+  );
+}
 
 /** Shows the code of the container being dropped, and offers the others of its size. */
 export function ContainerChoice({ job, route, form }) {
@@ -16,12 +43,7 @@ export function ContainerChoice({ job, route, form }) {
   return (
     <>
       {choosing ? (
-        <ChipChoices
-          form={form}
-          name="containerId"
-          label={t('driver.deliver.whichContainer')}
-          options={containers.map(({ id, code }) => ({ value: id, label: code }))}
-        />
+        <CodePicker containers={containers} form={form} />
       ) : (
         <Card>
           <Row gap="ms">
@@ -43,7 +65,7 @@ export function ContainerChoice({ job, route, form }) {
           </Row>
         </Card>
       )}
-      {chosen?.state === 'on_site' && !justPickedUp && (
+      {chosen?.out && !justPickedUp && (
         <Notice tone="warning" message={t('driver.deliver.elsewhere', { code: chosen.code })} />
       )}
     </>
