@@ -1,4 +1,4 @@
-import { isStaff, STAFF } from '#domain/roles.js';
+import { isStaff } from '#domain/roles.js';
 import { categoryOf, noticeText } from './kinds.js';
 
 const ownNotices = (query, { actor, business }) =>
@@ -64,15 +64,4 @@ export async function markRead(work, { id, upTo }) {
     .execute();
   work.emit({ type: 'notification.read', userId: actor.userId });
   return countUnread(work);
-}
-
-/** Removes the notices that told staff of a person's bookings, which hold that person's name. */
-export function forgetBookingNotices(db, customerId, businessIds) {
-  const idsIn = (table, column) => db.selectFrom(table).select(column).where('businessId', 'in', businessIds);
-  return db
-    .deleteFrom('notifications')
-    .where('userId', 'in', idsIn('memberships', 'userId').where('role', 'in', STAFF))
-    .where('jobId', 'in', idsIn('jobs', 'id').where('customerId', '=', customerId))
-    .where('kind', '=', 'requested')
-    .execute();
 }

@@ -2,7 +2,6 @@ import { conflict } from '#domain/refusal.js';
 import { endSessions } from '../auth/sessions.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
 import { endMemberships, requireSettled } from '../businesses/leave.js';
-import { forgetBookingNotices } from '../notifications/inbox.js';
 import { relabelJob } from '../jobs/store.js';
 import { changeIdentity } from './profile.js';
 
@@ -32,7 +31,6 @@ async function erase(work, userId) {
   for (const job of await ownJobs.selectAll().execute()) {
     await relabelJob(work, job, { customerName: ERASED_NAME, contactPhone: '', instructions: '' });
   }
-  await forgetBookingNotices(db, userId, businesses);
   await db.updateTable('customers').set({ userId: null }).where('userId', '=', userId).execute();
   await db.updateTable('cards').set({ enteredBy: null }).where('enteredBy', '=', userId).execute();
   await db.deleteFrom('notifications').where('userId', '=', userId).execute();
