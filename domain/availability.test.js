@@ -60,7 +60,10 @@ test('every suggested rental can be booked', () => {
   fc.assert(
     fc.property(fc.array(stay, { maxLength: 5 }), closed, stay, (taken, closedWeekdays, wanted) => {
       const calendar = {
-        ...{ today, firstDropDate: day(2), lastDropDate: day(60), fullDays: [day(4)] },
+        today,
+        firstDropDate: day(2),
+        lastDropDate: day(60),
+        fullDays: [day(4)],
         rules: { closedWeekdays, holidays: [day(5)], maxRentalDays: 5 },
         freeOn: freeCounter(1, taken, today),
       };

@@ -60,8 +60,14 @@ export async function applyCredit(work, job, plan, line) {
       continue;
     }
     await issueDocument(work, job, {
-      ...{ prefix: 'CN', counter: 'lastCreditNumber', invoiceId: invoice.id, purpose: invoice.purpose },
-      ...{ lines: [{ ...line, cents: subtotalCents }], subtotalCents, taxCents, totalCents },
+      prefix: 'CN',
+      counter: 'lastCreditNumber',
+      invoiceId: invoice.id,
+      purpose: invoice.purpose,
+      lines: [{ ...line, cents: subtotalCents }],
+      subtotalCents,
+      taxCents,
+      totalCents,
     });
   }
 }

@@ -37,7 +37,8 @@ async function captured(work, job, payment) {
 }
 
 async function requestLostItsCard(work, job, payment) {
-  const atCheckout = Boolean(payment.payerId);
+  // A phone booking whose customer then tries a card is not lost after half an hour.
+  const atCheckout = payment.payerId === job.bookedBy;
   job.payBy ??= instantAfter(work.now, atCheckout ? CHECKOUT_RETRY_MS : LATER_RETRY_MS);
   Object.assign(job, { acceptingBy: null, containerId: null });
   if (!atCheckout) {

@@ -31,8 +31,7 @@ export async function confirmRefund(work, job, refund) {
 
 /** Sends money back the way it came, starting with what paid the credited invoices. */
 async function returnMoney(work, job, cents, sources, plan) {
-  const paidFor = (payment) =>
-    plan.some(({ invoice }) => invoice.id === (payment.invoiceId ?? job.invoices[0].id));
+  const paidFor = (payment) => plan.some(({ invoice }) => invoice.id === payment.invoiceId);
   const newestFirst = sources.toReversed();
   const ordered = [...newestFirst.filter(paidFor), ...newestFirst.filter((payment) => !paidFor(payment))];
   const refunds = takeInOrder(cents, ordered, (payment) => refundableOn(job, payment)).map(

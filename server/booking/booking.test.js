@@ -153,6 +153,14 @@ test('a declined card can be retried for 30 minutes; then the request is cancell
   );
 });
 
+test("a customer's declined card doesn't lose them a phone booking in half an hour", async (t) => {
+  const { owner, customer, book, act, noticesFor } = await openForBusiness(t);
+  const job = await book({ by: owner, card: null, customer: { id: customer.user.id } });
+  const { payBy } = await act(customer, job, 'pay', { cardToken: await tokenFor(customer, DECLINED_CARD) });
+  assert.equal(payBy, '2027-03-02T16:00:00.000Z');
+  assert.deepEqual(await noticesFor(owner), ['payment_failed_staff']);
+});
+
 test('a request unanswered after its drop day is cancelled and released', async (t) => {
   const { server, book, reload, provider } = await openForBusiness(t);
   const job = await book();

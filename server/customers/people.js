@@ -69,7 +69,7 @@ function personView(records, unsettled) {
 /** People in order of name. The cursor is the id of the last record shown. */
 export async function listPeople(scope, { q, limit, cursor }) {
   const { db, business } = scope;
-  const { matches, narrow } = await planSearch(db, 'customers', business.id, q);
+  const { matches, narrow, hasRareWord } = await planSearch(db, 'customers', business.id, q);
   // Joining '' to the business keeps SQLite on the index of accounts, off the long one of names.
   const earlierMatchOfSamePerson = db
     .selectFrom('customers as twin')
@@ -85,7 +85,8 @@ export async function listPeople(scope, { q, limit, cursor }) {
     .where(narrow)
     .where((row) => row.not(row.exists(earlierMatchOfSamePerson)))
     .$if(Boolean(last), (query) => query.where(sql`("searchText", "id") > (${last.searchText}, ${last.id})`))
-    .orderBy('searchText')
+    // The few matches of a rare word are sorted, rather than picked out of the index of all names.
+    .orderBy(hasRareWord ? sql`"searchText" || ''` : 'searchText')
     .orderBy('id')
     .limit(limit + 1)
     .execute();

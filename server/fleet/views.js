@@ -24,12 +24,15 @@ const holdingJobs = ({ db, business }) =>
 export const currentJob = (jobs) =>
   jobs.find(isOut) ?? jobs.toSorted((one, other) => one.dropDate.localeCompare(other.dropDate))[0];
 
-function toView({ manualState, ...container }, jobs, viewer) {
+function toView({ id, sizeId, sizeLabel, code, manualState }, jobs, viewer) {
   const current = currentJob(jobs);
   const job = viewer?.role === 'driver' && current?.driverId !== viewer.userId ? undefined : current;
   const site = job && isOut(job) ? job : undefined;
   return {
-    ...container,
+    id,
+    sizeId,
+    sizeLabel,
+    code,
     state: containerState(manualState, jobs),
     currentJobId: job?.id ?? null,
     currentJobNumber: job?.number ?? null,

@@ -2,14 +2,13 @@
 // an index table, so that a rare word is found without reading through history.
 import { searchWords } from '#domain/text.js';
 
+// A word with more than `common` matches fills a page sooner from the list's own order.
 const INDEXES = {
-  jobs: { terms: 'jobTerms', key: 'number' },
-  customers: { terms: 'customerTerms', key: 'id' },
+  jobs: { terms: 'jobTerms', key: 'number', common: 2000 },
+  customers: { terms: 'customerTerms', key: 'id', common: 200 },
 };
 
 const MAX_WORDS = 8;
-// A word with this many matches fills a page sooner from the list's own order.
-const COMMON = 3000;
 const AFTER_EVERY_LETTER = '\u{10ffff}';
 
 const termsOf = (searchText = '') => [...new Set(searchText.split(' ').filter(Boolean))];
@@ -39,7 +38,7 @@ export async function reindex(db, table, row, before) {
 
 /** Gives `matches(alias)`, the condition for rows with every word, and `narrow`, the same by way of the index. */
 export async function planSearch(db, table, businessId, query) {
-  const { terms, key } = INDEXES[table];
+  const { terms, key, common } = INDEXES[table];
   const words = searchWords(query).slice(0, MAX_WORDS);
   const rare = [];
   for (const word of words) {
@@ -49,11 +48,11 @@ export async function planSearch(db, table, businessId, query) {
       .where(`${terms}.businessId`, '=', businessId)
       .where('term', '>=', word)
       .where('term', '<', word + AFTER_EVERY_LETTER);
-    if (!(await keys.limit(1).offset(COMMON).executeTakeFirst())) rare.push(keys);
+    if (!(await keys.limit(1).offset(common).executeTakeFirst())) rare.push(keys);
   }
   const matches = (alias) => (row) =>
     row.and(words.map((word) => row(`${alias}.searchText`, 'like', `% ${word}%`)));
   const narrow = (row) =>
     row.and([...rare.map((keys) => row(`${table}.${key}`, 'in', keys)), matches(table)(row)]);
-  return { matches, narrow };
+  return { matches, narrow, hasRareWord: rare.length > 0 };
 }
