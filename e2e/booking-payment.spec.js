@@ -80,7 +80,7 @@ test('a declined card holds the booking for 30 minutes, and another card keeps i
   await payWith(page, '4242 4242 4242 4241');
   await expect(page.getByRole('alert')).toContainText('Check the card number');
   await field(page, 'Card number').fill(DECLINED);
-  await field(page, 'Expiry').fill('0121');
+  await field(page, 'Expiration').fill('0121');
   await tap(page, /^Pay \$/);
   await expect(page.getByRole('alert')).toContainText('This card has expired.');
   await shoot(page, 'card-error');

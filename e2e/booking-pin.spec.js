@@ -35,7 +35,7 @@ test('the plain map pans, zooms and takes a tap, and only the tap moves the pin'
   await expect(page.getByText('50 ft', { exact: true })).toBeVisible();
   await tap(page, 'Zoom out');
   await expect(page.getByText('100 ft', { exact: true })).toBeVisible();
-  await expect(page.getByText('Middle of the area')).toBeVisible();
+  await expect(page.getByText('Center of the area')).toBeVisible();
 
   await page.touchscreen.tap(start.x - 80, start.y - 40);
   await expect(page.getByText(/^Moved \d+ ft (north)?west$/)).toBeVisible();
@@ -78,7 +78,7 @@ test('a rough position far from the ZIP is questioned, and flagged for the owner
   const page = await openApp(hauler.customer, 'book', standingAt({ lat: 29.42, lng: -98.49 }, 3000));
   await toPin(page, [hauler.day(3)]);
   await tap(page, 'Use my location');
-  await expect(page.getByText(/This pin is 7\d(\.\d)? mi from the middle of the ZIP code/)).toBeVisible();
+  await expect(page.getByText(/This pin is 7\d(\.\d)? mi from the center of the ZIP code/)).toBeVisible();
   await expect(page.getByText('Your device gave only a rough position.')).toBeVisible();
   expect(await finish(page, hauler)).toMatchObject({ pinFar: true, pinSource: 'plain_map' });
 });

@@ -76,7 +76,7 @@ test('a customer books ten days, drags the pin 30 m and pays, and the owner sees
 
   await booking.typeCard(page);
   await expect(field(page, 'Card number')).toHaveValue('4242 4242 4242 4242');
-  await expect(field(page, 'Expiry')).toHaveValue('12/45');
+  await expect(field(page, 'Expiration')).toHaveValue('12/45');
   await expect(page.getByText('Test payment')).toBeVisible();
   await look(page, '7-pay');
   await goOn(page, 'Booking sent', 'Pay $481.71');

@@ -70,7 +70,7 @@ test('declining needs a reason, and releases the hold', async ({ hauler, openApp
   const page = await openApp(hauler.owner, `jobs/${job.id}`);
   await tap(page, 'Decline');
   await tap(page, 'Decline booking');
-  await expect(sheetOf(page).getByRole('alert')).toContainText('This is needed.');
+  await expect(sheetOf(page).getByRole('alert')).toContainText('This is required.');
   await tap(page, 'Too far away', 'checkbox');
   await expect(sheetOf(page)).toContainText('$433.00');
   await shoot(page, 'decline');
@@ -150,7 +150,7 @@ test('the driver and the container can be changed, but not to one that is out', 
   await expect(shown(page, 'Container C-3').first()).toBeVisible();
 
   await tap(page, /^Dana Driver/);
-  await confirm(page, 'Take the driver off');
+  await confirm(page, 'Unassign driver');
   await expectState(page, 'Accepted');
   await tap(page, 'Assign driver');
   await confirm(page, /^Me/);
@@ -217,7 +217,7 @@ test('an admin extends, asks for pickup, then swaps, and the two jobs link to ea
 
   await chooseAction(page, 'Request pickup');
   await confirm(page, /^Ready on/);
-  await expect(shown(page, /Pickup asked for/).first()).toBeVisible();
+  await expect(shown(page, /Pickup requested for/).first()).toBeVisible();
 
   await chooseAction(page, 'Swap for an empty one');
   await confirm(page, /· \$433\.00$/);

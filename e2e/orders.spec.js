@@ -15,7 +15,7 @@ async function tapDay(page, day) {
 
 async function enterCard(page, number) {
   await page.getByRole('textbox', { name: 'Card number' }).fill(number);
-  await page.getByRole('textbox', { name: 'Expiry' }).fill('12/45');
+  await page.getByRole('textbox', { name: 'Expiration' }).fill('12/45');
   await page.getByRole('textbox', { name: 'Security code' }).fill('123');
 }
 

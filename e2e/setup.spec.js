@@ -157,7 +157,7 @@ test('rules, working days, terms and business details are set from Pricing', asy
   await tap(page, 'Sun', 'checkbox');
   await tap(page, 'Add a holiday');
   await page.getByLabel('Holiday 1', { exact: true }).fill(day(20));
-  await fill(page, { 'Day ends': '4', 'Most stops in a day': '12' });
+  await fill(page, { 'Day ends': '4', 'Max stops per day': '12' });
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('must end after it starts');
   await shoot(page, 'working-days');

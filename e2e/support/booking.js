@@ -64,7 +64,7 @@ export async function toPayment(page, days) {
 
 export async function typeCard(page, number = GOOD) {
   await field(page, 'Card number').fill(number.replaceAll(' ', ''));
-  await field(page, 'Expiry').fill('1245');
+  await field(page, 'Expiration').fill('1245');
   await field(page, 'Security code').fill('737');
 }
 

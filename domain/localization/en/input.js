@@ -1,5 +1,5 @@
 export default {
-  required: 'This is needed.',
+  required: 'This is required.',
   value_invalid: "This isn't a value that we can use.",
   choice_invalid: 'Choose one of: {{choices}}.',
   text_too_big: 'Use at most {{max, thousands}} characters.',
@@ -15,7 +15,7 @@ export default {
   range_too_many_years: 'A report can cover at most {{max}} years. Choose a shorter range.',
   rate_decimals: 'A tax rate can have at most four decimals.',
   amount_negative: "An amount can't be negative.",
-  amount_comma: '“{{typed}}” could be read two ways. Use a point for cents, like 12.50.',
+  amount_comma: '“{{typed}}” could be read two ways. Use a period for cents, like 12.50.',
   amount_unreadable: 'Enter an amount in dollars, like 450 or 1,250.00.',
   amount_fraction: 'Use at most two digits for cents.',
   amount_too_big: 'An amount can be at most {{cents, money}}.',
@@ -27,7 +27,7 @@ export default {
   weight_maybe_pounds: '{{typed}} tons is more than a truck can carry. Did you mean {{typed}} pounds?',
   weight_too_heavy: "A load can't weigh more than {{max}} tons.",
   card_number: 'Check the card number: a digit is missing or wrong.',
-  card_expiry: 'Enter the expiry as it is on the card, like 04/29.',
+  card_expiry: 'Enter the expiration date as it is on the card, like 04/29.',
   card_expired: 'This card has expired.',
   card_cvc: 'Enter the 3 or 4 digit security code.',
 };

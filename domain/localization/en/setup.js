@@ -8,5 +8,5 @@ export default {
   time_invalid: 'Enter a time of day, like 7:00 am or 17:00.',
   day_ends_early: 'The working day must end after it starts.',
   always_closed: 'Leave at least one day of the week open.',
-  number_comma: '“{{typed}}” could be read two ways. Use a point for decimals, like 8.25.',
+  number_comma: '“{{typed}}” could be read two ways. Use a period for decimals, like 8.25.',
 };

@@ -47,7 +47,7 @@ export default {
     late_days_waived: 'Late days waived',
     fee: '{{label}}',
     refund: 'Refund: {{reason}}',
-    late_cancel: 'Cancelled, less the late cancellation fee of {{fee, money}}',
+    late_cancel: 'Cancelled, minus the late cancellation fee of {{fee, money}}',
     cancelled: 'Cancelled',
   },
 };

@@ -62,7 +62,7 @@ async function payAndGetJob({ owner }) {
   await screen.findByText('$445.00');
   await press('Continue');
   await type('Card number', '4242424242424242');
-  await type('Expiry', '1245');
+  await type('Expiration', '1245');
   await type('Security code', '737');
   await press('Pay $481.71');
   await screen.findByText('Booking sent');
