@@ -22,6 +22,8 @@ import { upgradeOptions } from './realtime/upgrades.js';
 import { serveWebApp } from './site/web-app.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
+// Long enough for a photo on a weak signal. A sender that has stalled is then cut off.
+const REQUEST_LIMIT_MS = 5 * 60_000;
 
 const processClock = () => new Date().toISOString();
 
@@ -33,6 +35,8 @@ export async function buildApp({ settings, clock = processClock, adapters, logge
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.trustProxy,
+    requestTimeout: REQUEST_LIMIT_MS,
+    frameworkErrors: sendRefusal,
   });
   app.decorate('settings', settings);
   app.decorate('clock', clock);
@@ -66,7 +70,7 @@ export async function buildApp({ settings, clock = processClock, adapters, logge
 }
 
 async function openStorage(app) {
-  app.decorate('db', connect(app.settings, app.log));
+  app.decorate('db', await connect(app.settings, app.log));
   await migrate(app.db);
   app.decorate('bus', await createBus(app.settings, app.log));
   app.decorate('tasks', createTasks(app));

@@ -1,19 +1,53 @@
 #!/usr/bin/env node
-import { buildApp } from './app.js';
-import { serve } from './serve.js';
+import { readFileSync } from 'node:fs';
+import { storageFault } from './db/faults.js';
 import { readSettings, SetupError } from './settings.js';
 
+const HELP = `Usage: dumpster-hauling [command]
+
+  serve                      Serve the API and the web app. This is the default.
+  demo                       Serve a made-up business from memory. It opens no real data.
+  backup <file-or-folder>    Copy all data and photos into one file. The server may be running.
+  restore <file>             Fill an empty DATA_DIR or DATABASE_URL from a backup.
+  --help, --version
+
+Settings are environment variables:
+
+  HOST, PORT                 Where to listen (127.0.0.1, 3000)
+  PUBLIC_URL                 The address that people open, like https://book.example.com
+  TRUST_PROXY                The addresses of the proxies in front of the server
+  DATA_DIR                   The folder for the SQLite file and photos (./data)
+  DATABASE_URL               A postgres:// address, to use PostgreSQL instead
+  SMTP_URL, MAIL_FROM        The mail server, for sign-in codes, invoices and receipts
+  SMS_MODULE, PUSH_MODULE    Paths of modules that send texts and push notices
+  PAYMENT_MODULE             Path of a module that takes cards, or "local" for test payments
+  GOOGLE_MAPS_API_KEY        Shows Google's map in place of the plain one
+  REQUESTS_PER_MINUTE        The limit for each signed-in person (1200)`;
+
+const settings = () => readSettings(process.env);
+const serve = async (app) => (await import('./serve.js')).serve(app);
+const manifest = () => JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
+
+// Each takes exactly the arguments that it names, and may give a report to print.
 const COMMANDS = {
-  serve: async () => serve(await buildApp({ settings: readSettings(process.env) })),
+  serve: async () => serve(await (await import('./app.js')).buildApp({ settings: settings() })),
   demo: async () => serve(await (await import('./demo/demo.js')).buildDemo(process.env)),
+  backup: async (target) => (await import('./backup/backup.js')).backUp(settings(), target),
+  restore: async (file) => (await import('./backup/restore.js')).restore(settings(), file),
+  help: () => HELP,
+  '--version': () => manifest().version,
 };
 
-const [name = 'serve', ...args] = process.argv.slice(2);
+const words = process.argv.slice(2);
+const [name = 'serve', ...args] = words.some((word) => /^(-h|--help)$/.test(word)) ? ['help'] : words;
 try {
-  if (!Object.hasOwn(COMMANDS, name))
-    throw new SetupError(`Usage: dumpster-hauling [${Object.keys(COMMANDS).join(' | ')}]`);
-  await COMMANDS[name](...args);
+  if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(`There is no command "${name}".\n\n${HELP}`);
+  const wanted = COMMANDS[name].length;
+  if (args.length !== wanted) throw new SetupError(`${name} takes ${wanted ? 'one path' : 'no arguments'}.\n\n${HELP}`);
+  const report = await COMMANDS[name](...args);
+  if (report) console.log(report);
 } catch (error) {
-  console.error(error instanceof SetupError ? error.message : error);
+  if (error instanceof SetupError) console.error(error.message);
+  else console.error(storageFault(error) ? `The data could not be read or written: ${error.message}` : error);
   process.exit(1);
 }

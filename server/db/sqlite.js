@@ -1,17 +1,25 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 class ImmediateDriver extends SqliteDriver {
   // Taking the write lock at once means that a transaction never fails halfway for want of it.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  async beginTransaction(connection, { accessMode }) {
+    await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
   }
 }
 
-export function sqliteDialect(file) {
-  const connection = new Database(file);
-  connection.pragma('journal_mode = WAL');
+class AtomicMigrations extends SqliteAdapter {
+  // Kysely would migrate outside a transaction, and a crash could then leave half a schema.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+/** `journal: 'delete'` keeps the database in its one file. */
+export function sqliteDialect(file, { readonly = false, journal = 'wal' } = {}) {
+  const connection = new Database(file, { readonly });
+  if (!readonly) connection.pragma(`journal_mode = ${journal}`);
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
 
@@ -19,5 +27,8 @@ export function sqliteDialect(file) {
   const config = {
     database: { prepare: (query) => statements.memo(query), close: () => connection.close() },
   };
-  return Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new AtomicMigrations(),
+  });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-async function syncFolder(folder) {
+export async function syncFolder(folder) {
   // Windows can't open a folder, and journals a rename by itself.
   if (process.platform === 'win32') return;
   const handle = await open(folder, 'r');

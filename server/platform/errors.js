@@ -1,5 +1,7 @@
 import { notFound, Refusal, refusalText } from '#domain/refusal.js';
 import { check } from '#domain/schemas/common.js';
+import { storageFault } from '../db/faults.js';
+import { translatorFor } from './localization.js';
 
 const MAX_FAULTS_LISTED = 20;
 
@@ -30,13 +32,16 @@ function asRefusal(error, request) {
     { route: request.routeOptions.url, code: error.code, stack: error.stack },
     'Request failed',
   );
-  return new Refusal('server_fault', { status: 500 });
+  const fault = storageFault(error);
+  return new Refusal(fault ?? 'server_fault', { status: fault ? 503 : 500 });
 }
 
 export function sendRefusal(error, request, reply) {
   const refusal = asRefusal(error, request);
   const { status, code, field, faults } = refusal;
-  const fields = faults?.toReversed().map((fault) => [fault.field ?? '', refusalText(request.t, fault)]);
+  // A request whose address can't be read never gets its own `t`.
+  const t = translatorFor(request.headers['accept-language']);
+  const fields = faults?.toReversed().map((fault) => [fault.field ?? '', refusalText(t, fault)]);
   const details = fields ? { fields: Object.fromEntries(fields) } : refusal.details;
-  reply.code(status).send({ code, message: refusalText(request.t, refusal), field, details });
+  reply.code(status).type('application/json').send({ code, message: refusalText(t, refusal), field, details });
 }
