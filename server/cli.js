@@ -9,6 +9,7 @@ const HELP = `Usage: dumpster-hauling [command]
   demo                       Serve a made-up business from memory. It opens no real data.
   backup <file-or-folder>    Copy all data and photos into one file. The server may be running.
   restore <file>             Fill an empty DATA_DIR or DATABASE_URL from a backup.
+  check-payments             Try PAYMENT_MODULE against the contract. Use the processor's test mode.
   --help, --version
 
 Settings are environment variables:
@@ -28,12 +29,20 @@ const settings = () => readSettings(process.env);
 const serve = async (app) => (await import('./serve.js')).serve(app);
 const manifest = () => JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
 
+async function checkPayments() {
+  const provider = await (await import('./platform/adapters.js')).loadProvider(settings());
+  if (!provider) throw new SetupError('PAYMENT_MODULE is not set, so there is nothing to check.');
+  const { checkProvider } = await import('./billing/provider-contract.js');
+  process.exit(await checkProvider(provider, console.log));
+}
+
 // Each takes exactly the arguments that it names, and may give a report to print.
 const COMMANDS = {
   serve: async () => serve(await (await import('./app.js')).buildApp({ settings: settings() })),
   demo: async () => serve(await (await import('./demo/demo.js')).buildDemo(process.env)),
   backup: async (target) => (await import('./backup/backup.js')).backUp(settings(), target),
   restore: async (file) => (await import('./backup/restore.js')).restore(settings(), file),
+  'check-payments': checkPayments,
   help: () => HELP,
   '--version': () => manifest().version,
 };
@@ -43,7 +52,8 @@ const [name = 'serve', ...args] = words.some((word) => /^(-h|--help)$/.test(word
 try {
   if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(`There is no command "${name}".\n\n${HELP}`);
   const wanted = COMMANDS[name].length;
-  if (args.length !== wanted) throw new SetupError(`${name} takes ${wanted ? 'one path' : 'no arguments'}.\n\n${HELP}`);
+  if (args.length !== wanted)
+    throw new SetupError(`${name} takes ${wanted ? 'one path' : 'no arguments'}.\n\n${HELP}`);
   const report = await COMMANDS[name](...args);
   if (report) console.log(report);
 } catch (error) {

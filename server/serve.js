@@ -4,7 +4,8 @@ const SHUTDOWN_LIMIT_MS = 25_000;
 const SWEEP_MS = 50;
 
 function whyNotListening({ code }, { host, port }) {
-  if (code === 'EADDRINUSE') return `PORT ${port} is in use on ${host}. Stop what is using it, or set PORT to another.`;
+  if (code === 'EADDRINUSE')
+    return `PORT ${port} is in use on ${host}. Stop what is using it, or set PORT to another.`;
   if (code === 'EACCES') return `PORT ${port} needs rights that this user lacks. Set PORT to 1024 or above.`;
   if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN', 'EINVAL'].includes(code))
     return `HOST ${host} is not an address of this machine. 0.0.0.0 listens on all of them.`;
@@ -29,7 +30,9 @@ function warnings({ isPublic, publicUrl, trustProxy }, { provider }) {
   const isSecure = publicUrl.startsWith('https:');
   return [
     !isSecure && 'PUBLIC_URL is not https, so sign-ins and cards cross the network in the clear.',
-    isSecure && !trustProxy && 'TRUST_PROXY is not set, so everyone behind your proxy shares one sign-in limit.',
+    isSecure &&
+      !trustProxy &&
+      'TRUST_PROXY is not set, so everyone behind your proxy shares one sign-in limit.',
     !provider && 'PAYMENT_MODULE is not set, so customers pay the hauler directly.',
     provider?.test && 'PAYMENT_MODULE takes test payments only. No money moves.',
   ].filter(Boolean);

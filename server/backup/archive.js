@@ -43,7 +43,10 @@ export async function isWhole(archive) {
 export async function describe(archive) {
   const counts = [];
   for (const [label, table] of Object.entries({ businesses: 'businesses', jobs: 'jobs', photos: PICTURES })) {
-    const { count } = await archive.selectFrom(table).select(sql`count(*)`.as('count')).executeTakeFirst();
+    const { count } = await archive
+      .selectFrom(table)
+      .select(sql`count(*)`.as('count'))
+      .executeTakeFirst();
     counts.push(`${label}: ${count}`);
   }
   return counts.join(', ');

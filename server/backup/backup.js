@@ -51,10 +51,13 @@ export async function backUp(settings, target, now = new Date()) {
     if (!last) throw nothingThere;
     const draft = await startDraft(file);
     try {
-      const { missing, contents } = await closeAfter(openSqlite(draft, { journal: 'delete' }), async (archive) => {
-        await migrate(archive, last);
-        return { missing: await takeSnapshot(settings, db, archive), contents: await describe(archive) };
-      });
+      const { missing, contents } = await closeAfter(
+        openSqlite(draft, { journal: 'delete' }),
+        async (archive) => {
+          await migrate(archive, last);
+          return { missing: await takeSnapshot(settings, db, archive), contents: await describe(archive) };
+        },
+      );
       await rename(draft, file);
       await syncFolder(path.dirname(file));
       const lost = missing.map((id) => `\nPhoto ${id} had no picture to copy.`).join('');

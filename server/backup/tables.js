@@ -9,7 +9,7 @@ const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 export async function* batchesOf(db, table) {
   if (isPostgres(db)) {
     await sql`declare copying no scroll cursor for select * from ${sql.table(table)}`.execute(db);
-    for (let rows; ({ rows } = await sql`fetch ${sql.lit(BATCH)} from copying`.execute(db)).rows.length > 0; )
+    for (let rows; ({ rows } = await sql`fetch ${sql.lit(BATCH)} from copying`.execute(db)).rows.length > 0;)
       yield rows;
     await sql`close copying`.execute(db);
     return;

@@ -5,7 +5,9 @@ import { LRUCache } from 'lru-cache';
 class ImmediateDriver extends SqliteDriver {
   // Taking the write lock at once means that a transaction never fails halfway for want of it.
   async beginTransaction(connection, { accessMode }) {
-    await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+    await connection.executeQuery(
+      CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
   }
 }
 

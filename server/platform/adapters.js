@@ -13,7 +13,7 @@ async function loadModule(setting, file, functions) {
   return adapter;
 }
 
-function loadProvider({ paymentModule, isPublic }) {
+export function loadProvider({ paymentModule, isPublic }) {
   if (paymentModule === 'local' || (!paymentModule && !isPublic)) return localProvider;
   if (!paymentModule) return null;
   return loadModule('PAYMENT_MODULE', paymentModule, ['tokenize', 'authorize', 'capture', 'refund']);

@@ -43,5 +43,8 @@ export function sendRefusal(error, request, reply) {
   const t = translatorFor(request.headers['accept-language']);
   const fields = faults?.toReversed().map((fault) => [fault.field ?? '', refusalText(t, fault)]);
   const details = fields ? { fields: Object.fromEntries(fields) } : refusal.details;
-  reply.code(status).type('application/json').send({ code, message: refusalText(t, refusal), field, details });
+  reply
+    .code(status)
+    .type('application/json')
+    .send({ code, message: refusalText(t, refusal), field, details });
 }
