@@ -33,7 +33,7 @@ async function checkPayments() {
   const provider = await (await import('./platform/adapters.js')).loadProvider(settings());
   if (!provider) throw new SetupError('PAYMENT_MODULE is not set, so there is nothing to check.');
   const { checkProvider } = await import('./billing/provider-contract.js');
-  process.exit(await checkProvider(provider, console.log));
+  process.exit((await checkProvider(provider, console.log)) ? 0 : 1);
 }
 
 // Each takes exactly the arguments that it names, and may give a report to print.

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import test from 'node:test';
@@ -86,4 +87,16 @@ test('a request under way at SIGTERM is answered before the server ends', async 
   const [reply] = await once(request.end('{"contact":"pat@example.com"}'), 'response');
   assert.equal(reply.resume().statusCode, 200);
   assert.equal((await ended).status, 0);
+});
+
+test("check-payments ends with the contract's verdict", async (context) => {
+  const PAYMENT_MODULE = path.join((await emptyStorage(context)).env.DATA_DIR, 'empty.mjs');
+  await writeFile(
+    PAYMENT_MODULE,
+    'export const [tokenize, authorize, capture, refund] = Array(4).fill(() => ({}));',
+  );
+  assert.equal((await runCommand(['check-payments'])).status, 0);
+  const { status, output } = await runCommand(['check-payments'], { PAYMENT_MODULE });
+  assert.equal(status, 1);
+  assert.match(output, /FAIL/);
 });

@@ -25,9 +25,12 @@ export async function connectMail(context, { app }) {
         done,
       ),
   });
+  // A sender that is killed resets its connection.
+  server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
   context.after(() => new Promise((closed) => server.close(closed)));
   const smtpUrl = `smtp://127.0.0.1:${server.server.address().port}`;
+  mail.url = smtpUrl;
   app.adapters.mailer = (await loadAdapters({ smtpUrl, mailFrom: 'office@example.com' })).mailer;
   return mail;
 }
