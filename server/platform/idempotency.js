@@ -4,13 +4,20 @@ import { transact } from './work.js';
 
 const MAX_KEY_LENGTH = 200;
 
+// A route that takes no body ignores whatever is sent as one.
+const checkedBody = ({ routeOptions, body }) => routeOptions.schema?.body && body;
+
 /**
  * A signed-in write that happens once for each Idempotency-Key. The key is saved in the transaction of
  * `change(work)`, so no crash can part the two. What `change` gives is the reply, unless `finish` is given:
  * that runs after commit, turns it into the reply, and must be safe to repeat.
  * `fingerprint` says what makes two requests the same, for a body that must not be stored even as a hash.
  */
-export async function writeOnce(request, change, { finish, fingerprint: sameness = request.body } = {}) {
+export async function writeOnce(
+  request,
+  change,
+  { finish, fingerprint: sameness = checkedBody(request) } = {},
+) {
   const { server: app, actor } = request;
   const scope = { businessId: actor.businessId, actor };
   const key = request.headers['idempotency-key'];
