@@ -1,4 +1,4 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Kysely, sql } from 'kysely';
 import { SetupError } from '../settings.js';
@@ -25,7 +25,10 @@ async function open({ databaseUrl, dataDir, inMemory }, log) {
   if (inMemory) return openSqlite(':memory:');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   accessSync(dataDir, constants.W_OK);
-  return openSqlite(sqliteFile(dataDir));
+  const file = sqliteFile(dataDir);
+  // SQLite would make a file that every user of the machine can read.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  return openSqlite(file);
 }
 
 export const connect = (settings, log = console) =>

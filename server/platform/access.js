@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { HOUR_MS, instantAfter } from '#domain/dates.js';
 import { notFound, Refusal } from '#domain/refusal.js';
+import { storageFault } from '../db/faults.js';
 import { precompile } from '../db/precompile.js';
 
 export const SESSION_IDLE_MS = 90 * 24 * HOUR_MS;
@@ -26,7 +27,9 @@ export async function authenticate({ db, clock }, token) {
   const idleMs = rows.length > 0 ? Date.parse(now) - Date.parse(rows[0].lastUsedAt) : Infinity;
   if (idleMs > SESSION_IDLE_MS) throw new Refusal('signed_out', { status: 401 });
   if (idleMs > TOUCH_AFTER_MS) {
-    await db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
+    const touch = db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash);
+    // On a full disk a driver can still read the day's route.
+    await touch.execute().catch((error) => storageFault(error) || Promise.reject(error));
   }
   return { userId: rows[0].userId, tokenHash, memberships: rows.filter(({ role }) => role) };
 }

@@ -147,3 +147,15 @@ test('a full disk is said to be one, leaves no half-made job, and is recovered f
   assert.equal((await book(booked)).body.number, 1001 + booked);
   assert.equal(day.provider.holds().length, booked + 1);
 });
+
+test('storage that takes no writes can still be read', async (context) => {
+  const storage = await createStorage();
+  const day = await openForBusiness(context, {
+    server: { storage: { env: { DATA_DIR: storage.env.DATA_DIR } } },
+  });
+  context.after(storage.remove);
+  await day.server.advance({ hours: 2 });
+  await sql`pragma query_only = on`.execute(day.server.app.db);
+  await day.driver.get('/route');
+  assert.equal((await day.owner.send('PATCH', '/rules', { minLeadHours: 1 })).body.code, 'storage_away');
+});
