@@ -84,7 +84,7 @@ test('those same requests do reach their routes for the owner, and only the list
     OPEN_TO_ALL,
   );
   for (const route of routes) {
-    const { status, body } = await call(scene.owner, route);
+    const { status, body } = await call(scene.owner, route, { 'x-business-id': scene.business.id });
     const needsMore = /^code_|^photo_/.test(body?.code);
     assert.ok(
       needsMore || ![400, 401, 403, 404, 500].includes(status),
