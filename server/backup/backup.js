@@ -34,9 +34,7 @@ function takeSnapshot(settings, db, archive) {
   return snapshot.execute((from) =>
     archive.transaction().execute(async (to) => {
       await copyTables(from, to, await tablesIn(to));
-      const missing = await copyPhotos(to, openPhotoStore(settings, from), photosIn(to));
-      await seal(to);
-      return missing;
+      return copyPhotos(to, openPhotoStore(settings, from), photosIn(to));
     }),
   );
 }
@@ -55,7 +53,9 @@ export async function backUp(settings, target, now = new Date()) {
         openSqlite(draft, { journal: 'delete' }),
         async (archive) => {
           await migrate(archive, last);
-          return { missing: await takeSnapshot(settings, db, archive), contents: await describe(archive) };
+          const missing = await takeSnapshot(settings, db, archive);
+          await seal(archive);
+          return { missing, contents: await describe(archive) };
         },
       );
       await rename(draft, file);
