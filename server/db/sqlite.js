@@ -3,6 +3,16 @@ import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysel
 import { LRUCache } from 'lru-cache';
 
 class ImmediateDriver extends SqliteDriver {
+  constructor(config) {
+    super(config);
+    this.database = config.database;
+  }
+
+  // SQLite itself rolls back a commit that the disk refused. Failing here would hide that cause.
+  async rollbackTransaction(connection) {
+    if (this.database.isInTransaction()) await super.rollbackTransaction(connection);
+  }
+
   // Taking the write lock at once means that a transaction never fails halfway for want of it.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(
@@ -27,7 +37,11 @@ export function sqliteDialect(file, { readonly = false, journal = 'wal' } = {}) 
 
   const statements = new LRUCache({ max: 1000, memoMethod: (query) => connection.prepare(query) });
   const config = {
-    database: { prepare: (query) => statements.memo(query), close: () => connection.close() },
+    database: {
+      prepare: (query) => statements.memo(query),
+      isInTransaction: () => connection.inTransaction,
+      close: () => connection.close(),
+    },
   };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),

@@ -52,7 +52,8 @@ async function composeMail(app, { businessId, email, language, path, ...notice }
 }
 
 export function deliverNotices(app) {
-  app.bus.on('push.logged', ({ by, line }) => by === THIS_PROCESS && app.adapters.print(line));
+  if (!app.settings.isPublic || app.settings.pushModule === 'local')
+    app.bus.on('push.logged', ({ by, line }) => by === THIS_PROCESS && app.adapters.print(line));
   app.tasks.define('notice.push', (payload, { tries }) => tries < MAX_PUSH_TRIES && sendPush(app, payload));
   defineMailTask(app, 'notice.mail', (payload) => composeMail(app, payload));
 }

@@ -13,7 +13,7 @@ import { createStorage, startServer } from '../testing/harness.js';
 import { createHauler, DECLINED_CARD, GOOD_CARD, uploadPhoto } from '../testing/hauler.js';
 import { ledgerProvider } from '../testing/ledger-provider.js';
 import { connectMail } from '../testing/mail.js';
-import { eventually, startProcess } from '../testing/process.js';
+import { CLI, eventually, startProcess } from '../testing/process.js';
 
 const KILLS = Number(process.argv[2] ?? 4);
 // Each names the provider call after which the server dies, before it hears the answer.
@@ -158,4 +158,29 @@ test('storage that takes no writes can still be read', async (context) => {
   await sql`pragma query_only = on`.execute(day.server.app.db);
   await day.driver.get('/route');
   assert.equal((await day.owner.send('PATCH', '/rules', { minLeadHours: 1 })).body.code, 'storage_away');
+});
+
+test('a commit that the system refuses is a 503, and its retry books once', async (context) => {
+  const storage = await createStorage();
+  const env = { DATA_DIR: storage.env.DATA_DIR };
+  const day = await openForBusiness(null, {
+    containers: 40,
+    server: { storage: { env }, now: null, adapters: {} },
+  });
+  const body = day.bookingBody(await day.customer.post('/cards', GOOD_CARD));
+  await day.server.close();
+  const command = ['sh', '-c', 'ulimit -f 1000 && exec "$0" "$@"', ...CLI];
+  const cramped = await startProcess(context, env, { command });
+  const book = (server, attempt) =>
+    server.as(day.customer).send('POST', '/jobs', body, { 'idempotency-key': `booking-${attempt}` });
+
+  let booked = 0;
+  let reply;
+  while ((reply = await book(cramped, booked)).status === 200) booked += 1;
+  assert.equal(reply.status, 503);
+  await cramped.stop('SIGKILL');
+  const roomy = await startProcess(context, env);
+  context.after(storage.remove);
+  const job = (await book(roomy, booked)).body;
+  assert.deepEqual([job.number, job.payments.length], [1001 + booked, 1]);
 });

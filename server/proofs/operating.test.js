@@ -100,3 +100,11 @@ test("check-payments ends with the contract's verdict", async (context) => {
   assert.equal(status, 1);
   assert.match(output, /FAIL/);
 });
+
+test('a public server prints pushes only when told to outright', async (context) => {
+  for (const PUSH_MODULE of ['', 'local']) {
+    const env = { PUBLIC_URL: 'https://book.example.com', SMS_MODULE: 'local', PUSH_MODULE };
+    const { app } = await startServer(context, { env, logger: false });
+    assert.equal(app.bus.listenerCount('push.logged'), PUSH_MODULE ? 1 : 0);
+  }
+});

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { apiClient, signInWith } from './harness.js';
 
-const CLI = [process.execPath, path.join(import.meta.dirname, '../cli.js')];
+export const CLI = [process.execPath, path.join(import.meta.dirname, '../cli.js')];
 
 /** Gives the first truthy value of `look()`, or fails after a minute. */
 export async function eventually(look) {
