@@ -13,7 +13,7 @@ export const sharedStrings = { en, es };
 
 const DATE_STYLES = {
   en: { locale: enUS, day: 'EEEE, MMMM d', shortDay: 'EEE, MMM d', date: 'MMM d, yyyy' },
-  es: { locale: spanishDates, day: "EEEE d 'de' MMMM", shortDay: 'EEE d MMM', date: 'd MMM yyyy' },
+  es: { locale: spanishDates, day: "EEEE d 'de' MMMM", shortDay: 'EEE, d MMM', date: 'd MMM yyyy' },
 };
 
 export const dateLocale = (language) => DATE_STYLES[language].locale;

@@ -9,7 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useSession } from '../hooks';
+import { useReducedMotion, useSession } from '../hooks';
 import { nextPathSet, selectScope } from '../store/slices/session';
 import { useTheme } from '../styles';
 import { audienceOf } from './audiences';
@@ -28,6 +28,7 @@ export function RootNavigator() {
 function Navigator({ audience }) {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef();
+  const animation = useReducedMotion() ? 'none' : 'default';
   const [screens] = useState(() => screensFor(audience));
   const [linking] = useState(() => linkingFor(screens));
   const initialState = useNextPath({ navigation, linking, audience }) ?? linking.getStateFromPath('/');
@@ -47,7 +48,7 @@ function Navigator({ audience }) {
       onUnhandledAction={openTab}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false, animation }}>
         {screens.tabs.length > 0 && <Stack.Screen name="Tabs">{() => <Tabs {...screens} />}</Stack.Screen>}
         {screens.stack.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

@@ -1,6 +1,6 @@
 export const space = { xs: 4, sm: 8, ms: 12, md: 16, lg: 20, xl: 24, xxl: 32 };
 export const radius = { sm: 6, md: 12, card: 16, lg: 18, xl: 24, xxl: 32, round: 999 };
-export const size = { target: 44, control: 50, gloved: 60, tabBar: 64, readable: 640 };
+export const size = { target: 44, control: 50, gloved: 60, tabBar: 64, readable: 640, tallPhone: 740 };
 
 const type = {
   hero: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.6 },

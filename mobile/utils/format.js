@@ -3,9 +3,10 @@ import { formatPhone } from '#domain/contact.js';
 import { dateLocale, formatDay } from '#domain/localization/index.js';
 import { formatMoney } from '#domain/money.js';
 
+// A time and its AM or PM stay on one line.
 const PATTERNS = {
-  en: { monthDay: 'MMM d', time: 'h:mm a', dateTime: 'EEE, MMM d, h:mm a' },
-  es: { monthDay: 'd MMM', time: 'h:mm aaaa', dateTime: 'EEE d MMM, h:mm aaaa' },
+  en: { monthDay: 'MMM d', time: 'h:mm\u00a0a', dateTime: 'EEE, MMM d, h:mm\u00a0a' },
+  es: { monthDay: 'd MMM', time: 'h:mm\u00a0aaaa', dateTime: 'EEE, d MMM, h:mm\u00a0aaaa' },
 };
 
 /** Days are `YYYY-MM-DD` and read the same everywhere. Instants are shown on the phone's clock. */

@@ -1,13 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 import { Logo } from '../common/Logo';
 import { Row, Stack, Text } from '../ui';
-import { space } from '../../styles';
-
-const TALL_PHONE = 740;
+import { size, space } from '../../styles';
 
 /** The large greeting in the header of the first screens. */
 export function Hero({ title, message }) {
-  const tall = useWindowDimensions().height >= TALL_PHONE;
+  const tall = useWindowDimensions().height >= size.tallPhone;
   const Frame = tall ? Stack : Row;
   return (
     <Frame

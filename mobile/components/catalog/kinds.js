@@ -43,7 +43,7 @@ export const KINDS = {
     ],
   },
   wasteType: {
-    icon: 'layers',
+    icon: 'trash-2',
     useList: useListWasteTypesQuery,
     schema: wasteTypeForm,
     Fields: WasteTypeFields,

@@ -13,12 +13,13 @@ export function CrewRow({ person, onPress }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const role = person.userId === user.id ? t('setup.drivers.you') : t(`auth.roles.${person.role}`);
+  const stops = t('setup.drivers.stops', { count: person.stops });
   const status = t(`setup.drivers.status.${person.status}`);
   return (
     <MenuRow
       icon={person.role === 'driver' ? 'truck' : 'briefcase'}
       title={nameOf(person)}
-      subtitle={`${role} · ${t('setup.drivers.stops', { count: person.stops })}`}
+      subtitle={person.role === 'driver' ? stops : `${role} · ${stops}`}
       right={<Pill {...LOOKS[person.status]} label={status} style={{ alignSelf: 'center' }} />}
       onPress={onPress}
     />

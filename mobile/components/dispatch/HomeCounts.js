@@ -38,10 +38,12 @@ export function HomeCounts({ counts }) {
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '20%',
     alignItems: 'center',
     paddingVertical: space.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.headerTile,
   },

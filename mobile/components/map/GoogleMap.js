@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from '../../hooks';
 import { useTheme } from '../../styles';
 import { StopMarker } from './Markers';
 import { zoomOf } from './projection';
@@ -17,7 +18,8 @@ export default function GoogleMap({ home, pin, stops, onMove, onPressStop }) {
   const { colors } = useTheme();
   const map = useRef(null);
   const { lat, lng, scale } = home;
-  useEffect(() => map.current?.animateCamera(cameraOn({ lat, lng, scale })), [lat, lng, scale]);
+  const move = useReducedMotion() ? 'setCamera' : 'animateCamera';
+  useEffect(() => map.current?.[move](cameraOn({ lat, lng, scale })), [lat, lng, scale, move]);
 
   const movable = Boolean(onMove);
   const move = ({ nativeEvent: { coordinate, action } }) =>

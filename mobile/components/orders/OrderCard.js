@@ -14,7 +14,7 @@ function nextAction(t, job, today) {
     return { icon: 'credit-card', title: t('orders.balanceDue', { cents: job.balanceCents }), sheet: 'pay' };
   }
   if (awaitsReadyAnswer(job, today)) return { icon: 'clock', title: t('orders.ready.title') };
-  return job.state === 'open' ? null : { icon: 'repeat', title: t('orders.bookAgain'), again: true };
+  return job.state === 'open' ? null : { icon: 'copy', title: t('orders.bookAgain'), again: true };
 }
 
 export const OrderCard = memo(function OrderCard({ job, onOpen, onBookAgain }) {

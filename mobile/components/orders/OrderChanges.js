@@ -6,8 +6,8 @@ import { Menu, MenuRow } from '../ui';
 
 const CHANGES = [
   { action: 'swap', icon: 'repeat' },
-  { action: 'extend', icon: 'calendar' },
-  { action: 'pickup-request', icon: 'truck' },
+  { action: 'extend', icon: 'clock' },
+  { action: 'pickup-request', icon: 'corner-up-left' },
 ];
 
 /** The changes that the customer may make now. Each opens the sheet of its name. */

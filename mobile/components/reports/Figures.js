@@ -42,7 +42,12 @@ function Figure({ label, value, hint }) {
       <Text variant="label" color="quiet">
         {label}
       </Text>
-      <Text variant={value.length > 10 ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={value.length > 10 ? 'heading' : 'title'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="small" color="quiet">

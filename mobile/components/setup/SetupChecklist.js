@@ -6,7 +6,7 @@ import { useListContainersQuery } from '../../store/endpoints/containers';
 import { CatalogSheet } from '../catalog/CatalogSheet';
 import { Button, Card, Icon, Menu, MenuRow, Pill, Section } from '../ui';
 
-const ICONS = { zone: 'map', size: 'dollar-sign', containers: 'dumpster', wasteType: 'layers' };
+const ICONS = { zone: 'map', size: 'dollar-sign', containers: 'dumpster', wasteType: 'trash-2' };
 const STEPS = Object.keys(ICONS);
 
 /** For each step, whether it is done, or undefined while that isn't known. */

@@ -4,7 +4,11 @@ import { sumOf } from '#domain/money.js';
 export const linesTotal = ({ lines, taxCents }) => sumOf(lines, 'cents') + taxCents;
 
 /** A button's words with what it will cost, since the figures may be scrolled out of sight. */
-export const withPrice = (t, action) => (preview) => {
-  const cents = preview ? preview.chargeCents + preview.holdCents || linesTotal(preview) : 0;
+export const withPrice = (t, action, job) => (preview) => {
+  if (!preview) return action;
+  const total = linesTotal(preview);
+  // A request is quoted anew as a whole, which is no news while its total stays the same.
+  const unchanged = job?.status === 'requested' && total === job.totalCents;
+  const cents = preview.chargeCents + preview.holdCents || (unchanged ? 0 : total);
   return cents > 0 ? t('sheets.withPrice', { action, cents }) : action;
 };

@@ -51,7 +51,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={size === 'large' ? 22 : 18} color={look.ink} />
       )}
-      <Text variant={TEXT_OF_SIZE[size]} color={look.ink} align="center">
+      <Text variant={TEXT_OF_SIZE[size]} color={look.ink} align="center" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ export function Chip({ label, icon, selected, style, ...rest }) {
       {...rest}
     >
       {shownIcon && <Icon name={shownIcon} size={16} color={ink} />}
-      <Text variant="label" color={ink}>
+      <Text variant="label" color={ink} numberOfLines={2}>
         {label}
       </Text>
     </Touchable>
@@ -68,6 +68,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     minWidth: size.target,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: space.xs,
     borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: colors.border,
@@ -75,8 +76,10 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
   disabled: { opacity: 0.5 },
+  // Large text goes on to a second line.
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.md + 3,
     borderWidth: 1,
@@ -85,11 +88,12 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
+    minWidth: size.target,
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -56,7 +56,7 @@ export function ToggleRow({ value, onChange, ...rest }) {
         value={value}
         trackColor={{ false: colors.outline, true: colors.primary }}
         thumbColor={colors.onHeader}
-        activeThumbColor={colors.primary}
+        activeThumbColor={colors.onHeader}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { makeStyles, space } from '../../styles';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './Keyboard';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Notice } from './Notice';
 import { Lockable } from './ScrollLock';
 import { Text } from './Text';
@@ -49,23 +49,28 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
           style={[styles.sheet, { paddingBottom: insets.bottom + space.xs, transform: [{ translateY }] }]}
         >
           <Row align="flex-start" style={styles.head}>
-            <Stack flex gap={2} style={styles.titles}>
-              <Text role="heading" aria-level={2} variant="title">
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="small" color="quiet">
-                  {subtitle}
-                </Text>
-              )}
-            </Stack>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
             <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
           <Lockable
             scroller={ScrollView}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, Boolean(subtitle) && styles.underSubtitle]}
           >
+            {Boolean(subtitle) && (
+              <Text variant="small" color="quiet">
+                {subtitle}
+              </Text>
+            )}
             {children}
           </Lockable>
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
@@ -125,12 +130,15 @@ const useStyles = makeStyles(({ colors, radius, size }) => ({
     width: '100%',
     maxWidth: size.readable,
     alignSelf: 'center',
+    // In the dark, the scrim alone doesn't set the sheet off from the page.
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.page,
   },
   head: { paddingTop: space.ms, paddingLeft: space.lg, paddingRight: space.sm },
-  titles: { paddingTop: space.sm },
+  title: { flex: 1, paddingTop: space.sm },
+  underSubtitle: { paddingTop: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.ms },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.ms },
 }));

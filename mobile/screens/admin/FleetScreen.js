@@ -41,7 +41,7 @@ export default function FleetScreen({ navigation }) {
       subtitle={fleet.length > 0 && t('reports.fleet.summary', { yard: working.length - out, out })}
       right={
         fleet.length > 0 && (
-          <IconButton variant="header" icon={add.icon} label={add.title} onPress={add.onPress} />
+          <IconButton variant="accent" icon={add.icon} label={add.title} onPress={add.onPress} />
         )
       }
       scroll={view === 'availability'}

@@ -50,7 +50,7 @@ function OrderTracking({ id, sheet, navigation }) {
       return <Button icon="credit-card" title={title} onPress={() => setOpenSheet('pay')} />;
     }
     const bookAgain = () => navigation.navigate('Booking', { fromJobId: id });
-    return job.state !== 'open' && <Button icon="repeat" title={t('orders.bookAgain')} onPress={bookAgain} />;
+    return job.state !== 'open' && <Button icon="copy" title={t('orders.bookAgain')} onPress={bookAgain} />;
   }
 
   return (

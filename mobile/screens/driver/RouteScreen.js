@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { addDays } from '#domain/dates.js';
 import { dayOfStop, inStopOrder, routeMeters, stopsOn } from '#domain/route.js';
@@ -16,6 +17,7 @@ import { useFormat, useSession } from '../../hooks';
 import { useDriverRoute } from '../../hooks/useDriverRoute';
 import { prefetch } from '../../services/prefetch';
 import { selectUnsent } from '../../store/outbox/slice';
+import { size } from '../../styles';
 
 const NEXT_SCREENS = [() => import('./StopDetailScreen'), () => import('./StopOrderScreen')];
 
@@ -76,6 +78,9 @@ function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) 
   const later = inStopOrder(jobs, today).filter((job) => dayOfStop(job, today) > day);
   const open = ({ id }) => navigation.navigate('StopDetail', { id });
   const reorder = () => navigation.navigate('StopOrder', { driverId: driver.id, day });
+  // On a short phone the map would push the next stop's buttons under the tab bar.
+  const roomy = useWindowDimensions().height >= size.tallPhone;
+  const map = stops.length > 0 && <PinMap stops={mapStops(stops)} height={150} onPressStop={open} />;
 
   return (
     <>
@@ -83,7 +88,7 @@ function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) 
         <NoStops isToday={isToday} finished={done.length > 0} />
       ) : (
         <>
-          <PinMap stops={mapStops(stops)} height={150} onPressStop={open} />
+          {roomy && map}
           <Section
             title={t('driver.route.stops', { count: stops.length })}
             hint={stops.length > 1 && t('driver.route.estimate', { miles: miles(routeMeters(stops)) })}
@@ -101,6 +106,7 @@ function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) 
           >
             <StopList stops={stops} today={today} steps={isOwn && isToday ? steps : null} onOpen={open} />
           </Section>
+          {!roomy && map}
         </>
       )}
       <LoadsToWeigh jobs={unweighed} onWeigh={(job) => steps.open('weight', job)} />

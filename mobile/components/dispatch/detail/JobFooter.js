@@ -40,7 +40,7 @@ export function JobFooter({ job, onAction }) {
       )}
       <Button
         flex
-        icon={STAFF_ACTIONS[next].icon}
+        icon={next === 'accept' ? undefined : STAFF_ACTIONS[next].icon}
         title={actionLabel(t, job, next)}
         onPress={() => onAction(next, job)}
       />

@@ -46,7 +46,7 @@ export function DetailsSheet({ job, sheet }) {
       job={job}
       action="details"
       title={t('dispatch.action.details')}
-      confirmLabel={withPrice(t, t('common.save'))}
+      confirmLabel={withPrice(t, t('common.save'), job)}
       doneMessage={t('common.saved')}
     >
       {({ errorOf }) => (

@@ -29,7 +29,7 @@ export function RescheduleSheet({ job, sheet }) {
       body={{ ...dates, waiveRules: waived }}
       fields={calendar.data ? FIELDS : []}
       title={t('dispatch.action.reschedule')}
-      confirmLabel={withPrice(t, t('dispatch.reschedule.confirm'))}
+      confirmLabel={withPrice(t, t('dispatch.reschedule.confirm'), job)}
       doneMessage={t('dispatch.reschedule.done')}
     >
       {({ refusal }) => (
