@@ -1,13 +1,5 @@
-import { buildDemo } from '../server/demo/demo.js';
-import { expect, shoot, tap, test as base } from './support/fixtures.js';
-
-const test = base.extend({
-  server: async ({ serverOptions }, provide) => {
-    const app = await buildDemo(serverOptions);
-    await provide({ url: await app.listen({ host: '127.0.0.1', port: 0 }) });
-    await app.close();
-  },
-});
+import { test } from './support/demo.js';
+import { expect, shoot, tap } from './support/fixtures.js';
 
 test('the demo signs each role in with one tap', async ({ openApp }) => {
   for (const [role, firstTab] of [

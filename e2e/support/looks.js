@@ -51,11 +51,14 @@ export async function shoot(page, name) {
     .toFile(path.join(dir, `${name}.png`));
 }
 
-/** Fails on anything that axe finds serious or critical. */
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
+/** What axe finds serious or critical, by all its rules or only by these. */
+export async function accessFaults(page, rules) {
+  // The app has no frames, so axe can skip the second page that it opens to join their results.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
-  expect(serious).toEqual([]);
 }
+
+export const expectAccessible = async (page) => expect(await accessFaults(page)).toEqual([]);
