@@ -18,8 +18,8 @@ export default function GoogleMap({ home, pin, stops, onMove, onPressStop }) {
   const { colors } = useTheme();
   const map = useRef(null);
   const { lat, lng, scale } = home;
-  const move = useReducedMotion() ? 'setCamera' : 'animateCamera';
-  useEffect(() => map.current?.[move](cameraOn({ lat, lng, scale })), [lat, lng, scale, move]);
+  const aim = useReducedMotion() ? 'setCamera' : 'animateCamera';
+  useEffect(() => map.current?.[aim](cameraOn({ lat, lng, scale })), [lat, lng, scale, aim]);
 
   const movable = Boolean(onMove);
   const move = ({ nativeEvent: { coordinate, action } }) =>

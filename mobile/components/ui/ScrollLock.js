@@ -1,6 +1,10 @@
 import { createContext, useState } from 'react';
 import { Platform } from 'react-native';
 
+// In a browser, a page with only text on it must take the focus to be scrolled by keyboard.
+const TAB_STOP = Platform.select({ web: 0 });
+import { Platform } from 'react-native';
+
 const ignore = () => {};
 
 /** Holds `lock(true | false)`, for a child that is dragged inside a scrolling page or sheet. */
@@ -11,7 +15,7 @@ export function Lockable({ scroller: Scroller, ...rest }) {
   const [locked, setLocked] = useState(false);
   return (
     <ScrollLock value={Platform.OS === 'ios' ? setLocked : ignore}>
-      <Scroller scrollEnabled={!locked} {...rest} />
+      <Scroller tabIndex={TAB_STOP} scrollEnabled={!locked} {...rest} />
     </ScrollLock>
   );
 }
