@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 
 // In a browser, a page with only text on it must take the focus to be scrolled by keyboard.
 const TAB_STOP = Platform.select({ web: 0 });
-import { Platform } from 'react-native';
 
 const ignore = () => {};
 
