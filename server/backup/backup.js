@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { sql } from 'kysely';
 import { closeAfter, connect, openSqlite, placeOf, sqliteFile } from '../db/connect.js';
 import { migrate, schemaOf } from '../db/migrate.js';
 import { openPhotoStore, syncFolder } from '../photos/store.js';
 import { SetupError } from '../settings.js';
 import { describe, photosIn, seal, tablesIn } from './archive.js';
-import { copyPhotos, copyTables } from './tables.js';
+import { copyPhotos, copyTables, loadInto } from './tables.js';
 
 /** A folder gets a file named by the time, so that one scheduled command keeps a series. */
 function fileFor(target, now) {
@@ -28,15 +29,28 @@ async function startDraft(file) {
   return draft;
 }
 
-/** Fills `archive` from one moment of `db`, while others go on writing. Gives the photos that had no picture. */
-function takeSnapshot(settings, db, archive) {
-  const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  return snapshot.execute((from) =>
-    archive.transaction().execute(async (to) => {
-      await copyTables(from, to, await tablesIn(to));
-      return copyPhotos(to, openPhotoStore(settings, from), photosIn(to));
-    }),
+const withDraft = (draft, use) => closeAfter(openSqlite(draft, { journal: 'delete' }), use);
+
+// Each fills the draft from one moment of `db` while others go on writing, and gives the photos with no picture.
+async function snapshotSqlite(settings, db, draft) {
+  await sql`vacuum into ${draft}`.execute(db);
+  // A picture is on disk before its row exists, and never changes.
+  return withDraft(draft, (archive) =>
+    loadInto(archive, (to) => copyPhotos(to, openPhotoStore(settings, db), photosIn(to))),
   );
+}
+
+function snapshotPostgres(settings, db, draft) {
+  const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
+  return withDraft(draft, async (archive) => {
+    await migrate(archive, (await schemaOf(db)).last);
+    return snapshot.execute((from) =>
+      loadInto(archive, async (to) => {
+        await copyTables(from, to, await tablesIn(to));
+        return copyPhotos(to, openPhotoStore(settings, from), photosIn(to));
+      }),
+    );
+  });
 }
 
 /** Writes all data to one file, changing none of it, and gives a report. */
@@ -45,19 +59,12 @@ export async function backUp(settings, target, now = new Date()) {
   if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) throw nothingThere;
   const file = fileFor(target, now);
   return closeAfter(await connect(settings), async (db) => {
-    const { last } = await schemaOf(db);
-    if (!last) throw nothingThere;
+    if (!(await schemaOf(db)).last) throw nothingThere;
     const draft = await startDraft(file);
     try {
-      const { missing, contents } = await closeAfter(
-        openSqlite(draft, { journal: 'delete' }),
-        async (archive) => {
-          await migrate(archive, last);
-          const missing = await takeSnapshot(settings, db, archive);
-          await seal(archive);
-          return { missing, contents: await describe(archive) };
-        },
-      );
+      const missing = await (settings.databaseUrl ? snapshotPostgres : snapshotSqlite)(settings, db, draft);
+      await withDraft(draft, seal);
+      const contents = await withDraft(draft, describe);
       await rename(draft, file);
       await syncFolder(path.dirname(file));
       const lost = missing.map((id) => `\nPhoto ${id} had no picture to copy.`).join('');

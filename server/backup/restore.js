@@ -8,7 +8,7 @@ import { migrate, schemaOf } from '../db/migrate.js';
 import { openPhotoStore } from '../photos/store.js';
 import { SetupError } from '../settings.js';
 import { describe, isWhole, photosIn, tablesIn } from './archive.js';
-import { copyPhotos, copyTables } from './tables.js';
+import { copyPhotos, copyTables, loadInto } from './tables.js';
 
 const openArchive = (file) => openSqlite(file, { readonly: true });
 
@@ -44,7 +44,7 @@ async function refuseIfInUse(settings, db) {
 async function fill(settings, db, archive) {
   if ((await schemaOf(db)).last) await refuseIfInUse(settings, db);
   await migrate(db);
-  await db.transaction().execute(async (to) => {
+  await loadInto(db, async (to) => {
     if (settings.databaseUrl) await sql`lock table users`.execute(to);
     await refuseIfInUse(settings, to);
     await copyPhotos(archive, photosIn(archive), openPhotoStore(settings, to));

@@ -24,8 +24,11 @@ export async function* batchesOf(db, table) {
 /** Runs `fill` in a transaction's midst, and checks references only afterwards, so rows may come in any order. */
 async function withLateReferences(transaction, tables, fill) {
   if (!isPostgres(transaction)) {
-    await sql`pragma defer_foreign_keys = on`.execute(transaction);
-    return fill();
+    await fill();
+    const { rows } = await sql`select * from pragma_foreign_key_check limit 1`.execute(transaction);
+    if (rows.length > 0)
+      throw new Error(`A row of ${rows[0].table} refers to a missing one of ${rows[0].parent}.`);
+    return;
   }
   const { rows: references } = await sql`
     select relname as "table", conname as name, pg_get_constraintdef(pg_constraint.oid) as definition
@@ -38,12 +41,31 @@ async function withLateReferences(transaction, tables, fill) {
     await alter(table, sql`add constraint ${sql.id(name)} ${sql.raw(definition)}`);
 }
 
-/** Makes each of `tables` in the transaction `to` hold what it holds in `from`. */
+/** Runs `fill(transaction)` on a connection that is only used for copying into. */
+export async function loadInto(db, fill) {
+  if (!isPostgres(db)) {
+    // Deferring them instead would search every child table for each parent row.
+    await sql`pragma foreign_keys = off`.execute(db);
+    await sql`pragma cache_size = -100000`.execute(db);
+  }
+  return db.transaction().execute(fill);
+}
+
+async function copyRows(from, to, table) {
+  // Building a statement of thousands of values costs more than running it, so full batches share one.
+  let insert;
+  for await (const rows of batchesOf(from, table)) {
+    if (!insert || rows.length < BATCH) insert = to.insertInto(table).values(rows).compile();
+    await to.executeQuery({ ...insert, parameters: rows.flatMap(Object.values) });
+  }
+}
+
+/** Makes each of `tables` in `to`, a transaction of `loadInto`, hold what it holds in `from`. */
 export const copyTables = (from, to, tables) =>
   withLateReferences(to, tables, async () => {
     for (const table of tables) {
       await to.deleteFrom(table).execute();
-      for await (const rows of batchesOf(from, table)) await to.insertInto(table).values(rows).execute();
+      await copyRows(from, to, table);
     }
   });
 

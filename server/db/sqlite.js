@@ -14,10 +14,8 @@ class ImmediateDriver extends SqliteDriver {
   }
 
   // Taking the write lock at once means that a transaction never fails halfway for want of it.
-  async beginTransaction(connection, { accessMode }) {
-    await connection.executeQuery(
-      CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'),
-    );
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 }
 
