@@ -105,3 +105,23 @@ test('the web app reopens with no connection, screens never opened included', as
   await phone.setOffline(false);
   await expect(page.getByText("You're offline")).toHaveCount(0);
 });
+
+test("a link opens booking even when news of the membership beats the join's own reply", async ({
+  openApp,
+  server,
+  hauler,
+}) => {
+  const page = await openApp(await server.signIn('new@example.com', 'Nico New'));
+  let joined;
+  const hasJoined = new Promise((resolve) => (joined = resolve));
+  await page.route('**/me', (route) => hasJoined.then(() => route.continue()));
+  await page.route('**/join', async (route) => {
+    const response = await route.fetch();
+    joined();
+    await page.getByRole('tab', { name: 'Settings' }).waitFor();
+    await route.fulfill({ response });
+  });
+  await page.goto(hauler.business.link);
+
+  await expect(page).toHaveURL(/\/app\/book$/);
+});
