@@ -67,7 +67,10 @@ export async function backUp(settings, target, now = new Date()) {
       const contents = await withDraft(draft, describe);
       await rename(draft, file);
       await syncFolder(path.dirname(file));
-      const lost = missing.map((id) => `\nPhoto ${id} had no picture to copy.`).join('');
+      const lost =
+        missing.length > 0
+          ? `\nPhotos with no picture to copy: ${missing.length}, such as ${missing[0]}.`
+          : '';
       return `Backed up to ${file} (${contents}).${lost}`;
     } finally {
       await rm(draft, { force: true });
