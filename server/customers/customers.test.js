@@ -132,9 +132,9 @@ test('a bad change names its field and changes nothing', async (t) => {
   const before = await owner.get(url);
 
   const cases = [
-    [{ name: ' ' }, 'name', /needed/],
+    [{ name: ' ' }, 'name', /required/],
     [{ phone: '555' }, 'phone', /area code/],
-    [{ phone: null }, 'phone', /needed/],
+    [{ phone: null }, 'phone', /required/],
     [{ name: 'New', phone: '512.555.0143' }, 'phone', /Ada Made-up already has/],
     [{ email: 'nope' }, 'email', /email address/],
   ];
