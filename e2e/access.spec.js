@@ -39,6 +39,10 @@ async function look(page, name) {
 
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`the ${name} screens can be read and tapped on a small phone`, async ({ server, openApp }) => {
-    await tour({ server, look, openApp: (person, path) => openApp(person, path, SMALL_PHONE) });
+    await tour({
+      server,
+      look,
+      openApp: (person, path, options) => openApp(person, path, { ...options, ...SMALL_PHONE }),
+    });
   });
 }

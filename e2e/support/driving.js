@@ -20,9 +20,10 @@ export const setOffline = (page, offline) => page.context().setOffline(offline);
 
 export const allSent = (page) => expect(page.getByText(/All sent/)).toBeVisible();
 
-export async function takePhoto(page, label) {
+export async function takePhoto(page, label, whileAiming) {
   await tap(page, `Take photo: ${label}`);
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await whileAiming?.();
   await tap(page, 'Take the photo');
   await expect(page.getByRole('button', { name: `View: ${label}` })).toBeVisible();
 }

@@ -2,6 +2,7 @@
 import { addDays } from '#domain/dates.js';
 import { field, goOn, tapDays, typeCard } from './booking.js';
 import { sheetOf } from './dispatch.js';
+import { setOffline, takePhoto, WITH_CAMERA } from './driving.js';
 import { expect, tap } from './fixtures.js';
 
 function guide(page, look) {
@@ -33,7 +34,7 @@ function guide(page, look) {
 async function start({ server, openApp, look }, role, path) {
   const person = await server.signIn(role);
   const { items: jobs } = await person.get('/jobs?limit=100');
-  const page = await openApp(person, path);
+  const page = await openApp(person, path, WITH_CAMERA);
   const jobThatIs = (status) => jobs.find((job) => job.status === status);
   return { person, page, jobs, jobThatIs, ...guide(page, look) };
 }
@@ -107,7 +108,7 @@ async function customer(setting) {
 }
 
 async function dispatch(setting) {
-  const { jobThatIs, see, visit, sheet } = await start(setting, 'owner', 'home');
+  const { jobs, jobThatIs, see, visit, sheet } = await start(setting, 'owner', 'home');
   const action = (name) => sheet(name, 'Actions', name);
   await see('home');
   await visit('jobs');
@@ -121,6 +122,12 @@ async function dispatch(setting) {
   await visit(`jobs/${jobThatIs('completed').id}`, 'job-completed');
   await action('Add a fee');
   await sheet('weight', 'Actions', /^(Add|Correct) weight/);
+  await visit(
+    `jobs/${jobs.find((job) => job.balanceCents > 0 && job.status === 'on_site').id}`,
+    'job-unpaid',
+  );
+  await action('Record cash or check');
+  await action('Charge a card');
   await visit('book', 'phone-booking');
 }
 
@@ -163,9 +170,15 @@ async function driver(setting) {
   const drop = stops.find((job) => job.status === 'scheduled');
   await visit(`stops/${drop.id}`, 'stop');
   await tap(page, 'En route');
-  await sheet('delivery', /^(Delivered|Swapped)$/);
   await sheet('problem', 'Problem');
   await sheet('fee', 'Report a fee');
+  await tap(page, 'Delivered');
+  await see('delivery');
+  await takePhoto(page, 'Delivery photo', () => see('camera'));
+  await setOffline(page, true);
+  await tap(page, 'Confirm delivery');
+  await page.getByText('1 change waiting to send').filter({ visible: true }).waitFor();
+  await see('unsent');
 }
 
 export const TOURS = { visitor, booking, customer, dispatch, office, settings, driver };

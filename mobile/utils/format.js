@@ -6,7 +6,7 @@ import { formatMoney } from '#domain/money.js';
 // A time and its AM or PM stay on one line.
 const PATTERNS = {
   en: { monthDay: 'MMM d', time: 'h:mm\u00a0a', dateTime: 'EEE, MMM d, h:mm\u00a0a' },
-  es: { monthDay: 'd MMM', time: 'h:mm\u00a0aaaa', dateTime: 'EEE, d MMM, h:mm\u00a0aaaa' },
+  es: { monthDay: 'd MMM', time: 'h:mm\u00a0a', dateTime: 'EEE, d MMM, h:mm\u00a0a' },
 };
 
 /** Days are `YYYY-MM-DD` and read the same everywhere. Instants are shown on the phone's clock. */

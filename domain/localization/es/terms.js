@@ -22,11 +22,11 @@ export default {
     none: 'Sin cobro',
   },
   problem: {
-    blocked: 'El lugar está bloqueado',
+    blocked: 'Lugar bloqueado',
     overfilled: 'Demasiado lleno',
     banned_items: 'Artículos prohibidos',
-    no_access: 'No se puede entrar',
-    truck: 'Problema con el camión',
+    no_access: 'Sin acceso',
+    truck: 'Falla del camión',
     other: 'Otra cosa',
   },
   line: {

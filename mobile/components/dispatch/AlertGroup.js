@@ -65,7 +65,7 @@ function AlertRow({ kind, item, onAction }) {
       <Touchable haptic="select" onPress={() => onAction('open', job)} style={styles.words}>
         <Stack flex gap={1}>
           <Text variant="label" numberOfLines={1}>{`#${item.number} · ${item.customerName}`}</Text>
-          <Text variant="small" color="quiet" numberOfLines={2}>
+          <Text variant="small" color="quiet" numberOfLines={4}>
             {alertText(t, kind, item)}
           </Text>
         </Stack>

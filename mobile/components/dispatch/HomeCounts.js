@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '20%',
+    minWidth: '22%',
     alignItems: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,

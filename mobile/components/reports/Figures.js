@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks';
 import { Card, Row, Text } from '../ui';
 
 const NONE = '–';
-const TILE = { flexGrow: 1, flexBasis: 150, gap: 2 };
+const TILE = { flexGrow: 1, flexBasis: '40%', gap: 2 };
 
 export function Figures({ analytics }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconTile, Notice, Row, SearchField, Stack, Text } from '../ui';
+import { Button, Card, Notice, Row, SearchField, Stack, Text } from '../ui';
 import { ChipChoices } from './ChipChoices';
 
 const MAX_CODES_SHOWN = 12;
@@ -46,9 +46,8 @@ export function ContainerChoice({ job, route, form }) {
         <CodePicker containers={containers} form={form} />
       ) : (
         <Card>
-          <Row gap="ms">
-            <IconTile name="dumpster" size={48} />
-            <Stack flex gap={0}>
+          <Row gap="ms" wrap>
+            <Stack gap={0} style={CODE}>
               <Text variant="small" color="quiet">
                 {t('driver.deliver.checkCode')}
               </Text>
@@ -71,3 +70,5 @@ export function ContainerChoice({ job, route, form }) {
     </>
   );
 }
+
+const CODE = { flexGrow: 1, maxWidth: '100%' };

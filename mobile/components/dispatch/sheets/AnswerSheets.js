@@ -44,7 +44,8 @@ export function AcceptSheet({ job, sheet, onRun }) {
       onDone={finish}
     >
       <Card>
-        <Text variant="strong">{`${job.sizeLabel} · ${job.wasteTypeName} · ${format.dayRange(job.dropDate, job.pickupDate)}`}</Text>
+        <Text variant="strong">{`${job.sizeLabel} · ${job.wasteTypeName}`}</Text>
+        <Text>{format.dayRange(job.dropDate, job.pickupDate)}</Text>
         <Text color="quiet">{job.address}</Text>
       </Card>
       {job.pinFar && <Notice tone="warning" message={t('dispatch.alert.pin_far.detail')} />}
