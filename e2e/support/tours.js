@@ -1,7 +1,7 @@
 // Walks through the demo's screens and sheets. A tour calls `look(page, name)` at each one.
 import { addDays } from '#domain/dates.js';
 import { field, goOn, tapDays, typeCard } from './booking.js';
-import { sheetOf } from './dispatch.js';
+import { confirm, sheetOf } from './dispatch.js';
 import { setOffline, takePhoto, WITH_CAMERA } from './driving.js';
 import { expect, tap } from './fixtures.js';
 
@@ -12,23 +12,19 @@ function guide(page, look) {
     await look(page, name);
   };
   const press = (name) => page.getByRole('button', { name, exact: true }).first().tap();
-  return {
-    see,
-    press,
-    async visit(path, name = path) {
-      await page.goto(`/app/${path}`);
-      await see(name);
-    },
-    /** Opens a sheet with these buttons, looks, and closes it. */
-    async sheet(name, first, ...more) {
-      await press(first);
-      for (const button of more) await tap(page, button);
-      await sheetOf(page).waitFor();
-      await see(name);
-      await tap(page, 'Close');
-      await expect(page.locator('[aria-modal]')).toHaveCount(0);
-    },
-  };
+  async function visit(path, name = path) {
+    await page.goto(`/app/${path}`);
+    await see(name);
+  }
+  /** Opens a sheet with these buttons, looks, and closes it. */
+  async function sheet(name, first, ...more) {
+    await press(first);
+    for (const button of more) await tap(page, button);
+    await sheetOf(page).waitFor();
+    await see(name);
+    await confirm(page, 'Close');
+  }
+  return { see, press, visit, sheet, action: (name) => sheet(name, 'Actions', name) };
 }
 
 async function start({ server, openApp, look }, role, path) {
@@ -108,8 +104,7 @@ async function customer(setting) {
 }
 
 async function dispatch(setting) {
-  const { jobs, jobThatIs, see, visit, sheet } = await start(setting, 'owner', 'home');
-  const action = (name) => sheet(name, 'Actions', name);
+  const { jobThatIs, see, visit, sheet, action } = await start(setting, 'owner', 'home');
   await see('home');
   await visit('jobs');
   await sheet('filters', /^Filters/);
@@ -117,6 +112,11 @@ async function dispatch(setting) {
   await sheet('actions', 'Actions');
   for (const name of ['Accept', 'Decline', 'Reschedule', 'Edit address and pin', 'Share pay link'])
     await action(name);
+  await visit('book', 'phone-booking');
+}
+
+async function billing(setting) {
+  const { jobs, jobThatIs, visit, sheet, action } = await start(setting, 'owner', 'jobs');
   await visit(`jobs/${jobThatIs('accepted').id}`, 'job-accepted');
   for (const name of ['Assign driver', 'Assign container', 'Give a discount', 'Refund']) await action(name);
   await visit(`jobs/${jobThatIs('completed').id}`, 'job-completed');
@@ -128,7 +128,6 @@ async function dispatch(setting) {
   );
   await action('Record cash or check');
   await action('Charge a card');
-  await visit('book', 'phone-booking');
 }
 
 async function office(setting) {
@@ -181,4 +180,4 @@ async function driver(setting) {
   await see('unsent');
 }
 
-export const TOURS = { visitor, booking, customer, dispatch, office, settings, driver };
+export const TOURS = { visitor, booking, customer, dispatch, billing, office, settings, driver };
