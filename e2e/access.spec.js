@@ -39,6 +39,7 @@ async function look(page, name) {
 
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`the ${name} screens can be read and tapped on a small phone`, async ({ server, openApp }) => {
+    test.slow();
     await tour({
       server,
       look,

@@ -175,7 +175,7 @@ async function driver(setting) {
   await see('delivery');
   await takePhoto(page, 'Delivery photo', () => see('camera'));
   await setOffline(page, true);
-  await tap(page, 'Confirm delivery');
+  await confirm(page, 'Confirm delivery');
   await page.getByText('1 change waiting to send').filter({ visible: true }).waitFor();
   await see('unsent');
 }
