@@ -18,6 +18,7 @@ jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   class MapView extends Component {
     animateCamera() {}
+    setCamera() {}
     render() {
       return <View testID="google-map" {...this.props} />;
     }
