@@ -5,7 +5,7 @@ import { createHauler } from '../../server/testing/hauler.js';
 export { expect };
 export { expectAccessible, shoot } from './looks.js';
 
-const PHONE = {
+export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
@@ -19,7 +19,7 @@ const PHONE = {
 const NETWORK_NOISE = /^Failed to load resource: (net::|.*status of 4)|^WebSocket connection to/;
 
 /** What the app has saved on a phone where this person is signed in. */
-async function savedSession(person, origin) {
+export async function savedSession(person, origin) {
   const { user, memberships } = await person.get('/me');
   const fields = { user, memberships, businessId: memberships[0]?.business.id ?? null };
   const session = Object.fromEntries(
@@ -76,12 +76,14 @@ export const test = base.extend({
 /** Waits until the browser has stored the whole app. */
 export const readyForOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 
-/** Taps the button with exactly this name, or one that matches a pattern, in the sheet if one is open. */
-export async function tap(page, name, role = 'button') {
+/** The button with exactly this name, or one that matches a pattern, in the sheet if one is open. */
+export function control(page, name, role = 'button') {
   const named = (scope) => scope.getByRole(role, { name, exact: true });
   const underNoSheet = page.locator('body:not(:has([aria-modal]))');
-  await named(page.locator('[aria-modal]').last()).or(named(underNoSheet)).tap();
+  return named(page.locator('[aria-modal]').last()).or(named(underNoSheet));
 }
+
+export const tap = (page, name, role) => control(page, name, role).tap();
 
 /** Signs in through the screens, from the first one. Someone new also gives a `name`. */
 export async function signInByCode(page, server, email, name) {
