@@ -1,6 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { strings } from '.';
+import { laterStrings } from './later';
 
 const APP = path.join(__dirname, '..');
 const FOLDERS = ['components', 'hooks', 'navigation', 'screens', 'services', 'store', 'utils'];
@@ -10,8 +11,8 @@ const flatten = (tree, prefix = '') =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
 
-const english = new Map(flatten(strings.en));
-const spanish = new Map(flatten(strings.es));
+const english = new Map(flatten({ ...strings.en, ...laterStrings.en }));
+const spanish = new Map(flatten({ ...strings.es, ...laterStrings.es }));
 const withoutPlural = (key) => key.replace(/_(zero|one|many|other)$/, '');
 const keysOf = (texts) => [...new Set([...texts.keys()].map(withoutPlural))].sort();
 const blanksOf = (text) =>
@@ -43,4 +44,18 @@ test('every key that the code names exists', () => {
   expect(whole.length).toBeGreaterThan(0);
   expect(whole.filter((key) => !keys.includes(key))).toEqual([]);
   expect(starts.filter((start) => !keys.some((key) => key.startsWith(start)))).toEqual([]);
+});
+
+test('the code that opens the app shows no string that is loaded later', () => {
+  const later = new RegExp(`\\bt\\(\\s*['\`](${Object.keys(laterStrings.en).join('|')})\\.`);
+  const opening = new Set([path.join(APP, 'App.js')]);
+  for (const file of opening) {
+    for (const [, name] of readFileSync(file, 'utf8').matchAll(/ from '(\.[^']*)'/g)) {
+      const candidates = ['.js', '/index.js'].map((end) => path.resolve(path.dirname(file), name + end));
+      candidates.filter(existsSync).forEach((found) => opening.add(found));
+    }
+  }
+
+  expect(opening).toContain(path.join(APP, 'components/booking/Wizard.js'));
+  expect([...opening].filter((file) => later.test(readFileSync(file, 'utf8')))).toEqual([]);
 });

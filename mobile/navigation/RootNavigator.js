@@ -10,6 +10,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useReducedMotion, useSession } from '../hooks';
+import { warmUp } from '../services/prefetch';
 import { nextPathSet, selectScope } from '../store/slices/session';
 import { useTheme } from '../styles';
 import { audienceOf } from './audiences';
@@ -32,6 +33,7 @@ function Navigator({ audience }) {
   const [screens] = useState(() => screensFor(audience));
   const [linking] = useState(() => linkingFor(screens));
   const initialState = useNextPath({ navigation, linking, audience }) ?? linking.getStateFromPath('/');
+  useEffect(() => warmUp(screens.likely), [screens]);
 
   // Lets a stacked screen go to a tab by its name alone.
   function openTab({ payload }) {

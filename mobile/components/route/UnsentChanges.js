@@ -68,7 +68,7 @@ function Refused({ changes }) {
   return (
     <Notice
       tone="danger"
-      title={job ? `${t('driver.outbox.refused', job)}\n${job.address}` : t('driver.outbox.orderRefused')}
+      title={job ? `${t('common.outbox.refused', job)}\n${job.address}` : t('common.outbox.orderRefused')}
       message={[...reasons].join(' ')}
     >
       {job && changes.map((change) => <ChangeRow key={change.id} change={change} />)}

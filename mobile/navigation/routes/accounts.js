@@ -3,6 +3,7 @@ import { SIGNED_IN, STAFF } from '../audiences';
 export default [
   {
     name: 'BusinessSetup',
+    seldom: true,
     roles: SIGNED_IN,
     path: 'new-business',
     load: () => import('../../screens/admin/BusinessSetupScreen'),
@@ -10,6 +11,7 @@ export default [
   { name: 'Pricing', roles: STAFF, path: 'pricing', load: () => import('../../screens/admin/PricingScreen') },
   {
     name: 'ShareCode',
+    seldom: true,
     roles: STAFF,
     path: 'share',
     load: () => import('../../screens/admin/ShareCodeScreen'),

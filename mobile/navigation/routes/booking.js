@@ -8,6 +8,7 @@ export default [
   { name: 'Booking', roles: [...CUSTOMER, ...STAFF], path: 'book', component: BookingScreen, options },
   {
     name: 'PayLink',
+    seldom: true,
     roles: EVERYONE,
     path: 'pay/:token',
     load: () => import('../../screens/customer/PayLinkScreen'),

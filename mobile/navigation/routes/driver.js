@@ -20,6 +20,7 @@ export default [
   },
   {
     name: 'StopOrder',
+    seldom: true,
     roles: CREW,
     path: 'route/order',
     load: () => import('../../screens/driver/StopOrderScreen'),

@@ -9,7 +9,8 @@ import reports from './reports';
 
 /**
  * A route is `{name, roles, path}` and either `component` or `load: () => import(...)`, which the web build
- * fetches on first use. `useBadge` is a hook that gives a tab's count; `options` go to the navigator.
+ * fetches once the first screen is up, or on first use if it is `seldom` opened.
+ * `useBadge` is a hook that gives a tab's count; `options` go to the navigator.
  */
 const ROUTES = [auth, accounts, booking, dispatch, driver, orders, reports]
   .flat()
@@ -44,5 +45,8 @@ export function screensFor(audience) {
   });
   const tabs = bar.filter((tab) => !tab.raised);
   const stack = routes.filter((route) => !tabs.some(({ name }) => name === route.name));
-  return { bar, tabs, stack, first: tabs.length > 0 ? 'Tabs' : stack[0].name };
+  const likely = [...tabs, ...stack]
+    .filter(({ load, seldom }) => load && !seldom)
+    .map(({ component }) => component);
+  return { bar, tabs, stack, likely, first: tabs.length > 0 ? 'Tabs' : stack[0].name };
 }

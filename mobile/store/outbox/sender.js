@@ -39,7 +39,7 @@ async function transmit({ id, action, job, photos, at, ...change }, credentials,
     if (body[field]) continue;
     const uri = await photoFiles.uriOf(file);
     if (!uri)
-      return { error: { status: 410, code: 'photo_gone', message: i18n.t('driver.outbox.photoGone') } };
+      return { error: { status: 410, code: 'photo_gone', message: i18n.t('common.outbox.photoGone') } };
     const options = { ...credentials, idempotencyKey: `${id}.${field}` };
     const { data, error } = unlessIntercepted(await dispatch(uploadPhoto({ uri }, options)));
     if (error) return { error };
@@ -91,7 +91,7 @@ const sendChange =
     }
     const { code, message, details } = error;
     dispatch(changeRefused({ id, refusal: { code, message, kept: Boolean(details?.kept) } }));
-    const title = job ? i18n.t('driver.outbox.refused', job) : i18n.t('driver.outbox.orderRefused');
+    const title = job ? i18n.t('common.outbox.refused', job) : i18n.t('common.outbox.orderRefused');
     if (isOnScreen) toast.show({ tone: 'danger', title, message });
     return true;
   };
