@@ -24,8 +24,10 @@ const UNUSED = [
       ...inside('min/exports', 'AsYouType.js PhoneNumberMatcher.js findPhoneNumbersInText.js'),
       ...inside('es6', 'AsYouType.js PhoneNumberMatcher.js findPhoneNumbersInText.js legacy'),
       ...inside('es6', 'searchPhoneNumbersInText.js formatIncompletePhoneNumber.js AsYouTypeFormatter.js'),
+      ...inside('es6', 'validatePhoneNumberLength.js isPossiblePhoneNumber.js isValidPhoneNumber.js'),
     ],
-    names: /AsYouType|PhoneNumberMatcher|(find|search)(Phone)?Numbers|formatIncomplete/,
+    names:
+      /AsYouType|PhoneNumberMatcher|(find|search)(Phone)?Numbers|formatIncomplete|PhoneNumberLength|is\w+PhoneNumber/,
   },
   {
     library: 'react-i18next',
@@ -76,6 +78,18 @@ const UNUSED = [
     library: '@react-navigation/native-stack',
     parts: [],
     names: /\.Navigator\s(?![^>]*headerShown: false)/,
+  },
+  {
+    // Every browser has XMLHttpRequest, which axios prefers.
+    library: 'axios',
+    on: ['web'],
+    parts: ['lib/adapters/fetch.js'],
+    names: /\badapter\b|getAdapter/,
+  },
+  {
+    library: '@react-navigation/routers',
+    parts: ['lib/module/DrawerRouter.js'],
+    names: /Drawer(Router|Actions)/,
   },
   {
     // Animated wraps it.

@@ -66,9 +66,7 @@ const version = hashOfSources();
 const stamp = path.join(WEB, STAMP);
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== version) {
   console.log('Building the web app');
-  // Plain exports in place of a getter for each save 15 kB. Phones, which no test runs on, keep the getters.
-  const settings = { WEB_BASE_PATH: '/app', EXPO_UNSTABLE_LIVE_BINDINGS: '0' };
-  expo(['export', '--platform', 'web', '--output-dir', STAGING], settings);
+  expo(['export', '--platform', 'web', '--output-dir', STAGING], { WEB_BASE_PATH: '/app' });
   rmSync(path.join(STAGING, 'metadata.json'));
   deferSharedCode();
   listFilesForOffline(version);

@@ -5,7 +5,7 @@ import { useSession, useSpring } from '../../hooks';
 import { useBackAStep } from '../../hooks/booking/useBackAStep';
 import { warmUp } from '../../services/prefetch';
 import { space } from '../../styles';
-import { Screen } from '../common';
+import { AfterPaint, Screen } from '../common';
 import { lazyComponent } from '../common/lazyComponent';
 import { Button, IconButton, Sheet } from '../ui';
 import { PayStep } from './PayStep';
@@ -82,7 +82,7 @@ function Arriving({ children }) {
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [space.md, 0] });
   return (
     <Animated.View style={{ flexGrow: 1, gap: space.md, opacity: shown, transform: [{ translateY }] }}>
-      {children}
+      <AfterPaint>{children}</AfterPaint>
     </Animated.View>
   );
 }

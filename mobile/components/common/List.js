@@ -38,7 +38,11 @@ export function List({ query, items, header, empty = null, ...rest }) {
       ItemSeparatorComponent={Gap}
       onEndReached={query.isError ? undefined : loadMore}
       onEndReachedThreshold={3}
-      initialNumToRender={6}
+      initialNumToRender={4}
+      // Short batches leave room for taps, and few rows make a screen cheap to come back to.
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={usePullToRefresh(query.refetch)}

@@ -8,6 +8,7 @@ import { makeStyles, space } from '../../styles';
 import { Icon, Row, Text } from '../ui';
 import { FormScrollView, OnKeyboard } from '../ui/Keyboard';
 import { Lockable } from '../ui/ScrollLock';
+import { AfterPaint } from './AfterPaint';
 import { Header } from './Header';
 import { PageBottomInset, TabBarInset } from './pageInsets';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -52,10 +53,12 @@ export function Screen({
         <PageBottomInset value={bottomInset}>
           {scroll ? (
             <ScrollingPage footerHeight={footer ? footerHeight : 0} {...scrollProps}>
-              {children}
+              <AfterPaint>{children}</AfterPaint>
             </ScrollingPage>
           ) : (
-            <View style={[styles.readable, styles.fill]}>{children}</View>
+            <View style={[styles.readable, styles.fill]}>
+              <AfterPaint>{children}</AfterPaint>
+            </View>
           )}
         </PageBottomInset>
       </View>

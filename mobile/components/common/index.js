@@ -1,3 +1,4 @@
+export { AfterPaint } from './AfterPaint';
 export { ErrorBoundary } from './ErrorBoundary';
 export { List } from './List';
 export { PageBottomInset } from './pageInsets';
