@@ -92,10 +92,12 @@ const UNUSED = [
     names: /Drawer(Router|Actions)/,
   },
   {
-    // Animated wraps it.
     library: 'react-native-web',
-    parts: ['dist/exports/SectionList'],
-    names: /\bSectionList\b/,
+    parts: inside(
+      'dist/vendor/react-native/Animated/components',
+      'AnimatedFlatList.js AnimatedSectionList.js',
+    ),
+    names: /\bAnimated\.(Flat|Section)List\b/,
   },
   {
     library: 'react-native-reanimated',

@@ -1,6 +1,6 @@
+// List is imported by its own path, which keeps the virtualised list out of a booking link's first load.
 export { AfterPaint } from './AfterPaint';
 export { ErrorBoundary } from './ErrorBoundary';
-export { List } from './List';
 export { PageBottomInset } from './pageInsets';
 export { Screen } from './Screen';
 export { EmptyState, ErrorState, QueryState } from './States';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useSession } from '../../hooks';
 import { JobCard } from '../cards/JobCard';
-import { List } from '../common';
+import { List } from '../common/List';
 import { useJobActions } from './useJobActions';
 
 /** Pages of job cards, with the sheets that their buttons open. Other props go to the List. */

@@ -1,8 +1,12 @@
-import OrdersScreen from '../../screens/customer/OrdersScreen';
 import { CUSTOMER, MEMBERS, STAFF } from '../audiences';
 
 export default [
-  { name: 'Orders', roles: CUSTOMER, path: 'orders', component: OrdersScreen },
+  {
+    name: 'Orders',
+    roles: CUSTOMER,
+    path: 'orders',
+    load: () => import('../../screens/customer/OrdersScreen'),
+  },
   {
     name: 'OrderTracking',
     roles: CUSTOMER,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { List } from '../../components/common/List';
 import { Card, MenuRow, Pill, SearchField } from '../../components/ui';
 import { useDebounced, useFormat } from '../../hooks';
 import { useListCustomersInfiniteQuery } from '../../store/endpoints/customers';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { List } from '../../components/common/List';
 import { ContainerCard } from '../../components/fleet/ContainerCard';
 import { ContainerSheet } from '../../components/fleet/ContainerSheet';
 import { FleetCalendar } from '../../components/fleet/FleetCalendar';

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { List } from '../../components/common/List';
 import { Bell } from '../../components/notifications/Bell';
 import { OrderCard } from '../../components/orders/OrderCard';
 import { useSession } from '../../hooks';

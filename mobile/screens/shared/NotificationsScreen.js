@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, Screen } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { List } from '../../components/common/List';
 import { NoticeCard } from '../../components/notifications/NoticeCard';
 import { Button, Row, Text } from '../../components/ui';
 import { useOpenNotice } from '../../hooks/useOpenNotice';
