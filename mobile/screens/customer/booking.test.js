@@ -72,7 +72,10 @@ async function payAndGetJob({ owner }) {
 
 test("with a Maps key, the pin is dragged on Google's imagery and the card is never stored", async () => {
   const hauler = await reachThePin({ hasMapsKey: true });
-  expect(screen.getByTestId('google-map').props).toMatchObject({ provider: 'google', mapType: 'hybrid' });
+  expect((await screen.findByTestId('google-map')).props).toMatchObject({
+    provider: 'google',
+    mapType: 'hybrid',
+  });
   const marker = screen.getByLabelText('Drop-off pin');
   expect(marker.props.draggable).toBe(true);
   await fire(marker, 'dragEnd', { nativeEvent: { coordinate: HOUSE } });
