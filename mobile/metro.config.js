@@ -1,6 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { isUnused } = require('./metro.unused');
+const { isUnused } = require('./metro-unused.config');
 
 const root = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);

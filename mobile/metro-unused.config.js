@@ -134,7 +134,7 @@ const isIn = (file, place) => `${slashed(file)}/`.includes(`/node_modules/${plac
 for (const { library, parts } of UNUSED) {
   const homes = [__dirname, path.dirname(__dirname)].map((root) => path.join(root, 'node_modules', library));
   const moved = parts.find((part) => !homes.some((home) => existsSync(path.join(home, part))));
-  if (moved) throw new Error(`${library} no longer has ${moved}. Update metro.unused.js.`);
+  if (moved) throw new Error(`${library} no longer has ${moved}. Update metro-unused.config.js.`);
 }
 
 /** Whether `file`, which `importer` asks for, is left out of this platform's bundle. */
@@ -143,7 +143,8 @@ function isUnused(file, importer, platform) {
   for (const { library, names, except } of rules) {
     if (isIn(importer, library) || isIn(importer, except)) continue;
     const [name] = names.exec(readFileSync(importer, 'utf8')) ?? [];
-    if (name) throw new Error(`${importer} uses ${name}, which metro.unused.js leaves out of ${library}.`);
+    if (name)
+      throw new Error(`${importer} uses ${name}, which metro-unused.config.js leaves out of ${library}.`);
   }
   return rules.some(({ library, parts }) => parts.some((part) => isIn(file, `${library}/${part}`)));
 }
