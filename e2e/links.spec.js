@@ -15,6 +15,11 @@ test("a business's link keeps its code through sign-in and a reload, and opens b
 
   await expect(page).toHaveURL(/\/app\/book$/);
   await expect(page.getByText('20 yd').first()).toBeVisible();
+
+  await tap(page, 'Continue');
+  await expect(page.getByRole('heading', { name: "What's going in?" })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'What size?' })).toBeVisible();
 });
 
 test('a customer joins by typing the business code carelessly', async ({ openApp, server, hauler }) => {
@@ -124,4 +129,20 @@ test("a link opens booking even when news of the membership beats the join's own
   await page.goto(hauler.business.link);
 
   await expect(page).toHaveURL(/\/app\/book$/);
+});
+
+test("after a link or a reload, the browser's back button stays in the app", async ({ openApp, hauler }) => {
+  const job = await hauler.book();
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await tap(page, 'Actions');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(new RegExp(job.id));
+
+  await page.reload();
+  await expect(page.getByText(job.instructions)).toBeVisible();
+  await page.goBack();
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
 });

@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useReducedMotion, useSession } from '../hooks';
 import { warmUp } from '../services/prefetch';
@@ -69,15 +70,21 @@ function useNextPath({ navigation, linking, audience }) {
   const dispatch = useDispatch();
   const path = useSelector((state) => state.session.nextPath);
   const state = useMemo(() => (path ? linking.getStateFromPath(path) : undefined), [linking, path]);
-  const [initialState] = useState(state);
+  const [linked] = useState(state);
+  // A browser gets a history entry only for a screen that is pushed. Without one, its back button leaves the app.
+  const pushed = Platform.OS === 'web' ? linked?.routes[1] : undefined;
+
+  useEffect(() => {
+    if (pushed) navigation.navigate(pushed.name, pushed.params);
+  }, [navigation, pushed]);
 
   useEffect(() => {
     if (!path || (!state && audience === 'visitor')) return;
-    if (state && state !== initialState) navigation.resetRoot(state);
+    if (state && state !== linked) navigation.resetRoot(state);
     dispatch(nextPathSet(null));
-  }, [audience, dispatch, initialState, linking, navigation, path, state]);
+  }, [audience, dispatch, linked, linking, navigation, path, state]);
 
-  return initialState;
+  return pushed ? { routes: [linked.routes[0]] } : linked;
 }
 
 function useNavigationTheme() {

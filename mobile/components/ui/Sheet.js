@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { useSpring } from '../../hooks/useSpring';
 import { makeStyles, space } from '../../styles';
 import { Button } from './Button';
@@ -15,7 +16,7 @@ import { Toasts } from './Toasts';
 
 /**
  * A bottom sheet that scrolls and stays above the keyboard. Its children exist only while it is visible.
- * The backdrop, the close button, Escape and Android's back button all call `onClose`.
+ * The backdrop, the close button, Escape, and Android's or a browser's back button all call `onClose`.
  * @param footer the main action, fixed under the scrolling content
  * @param dirty asks before closing, so that typed text isn't lost
  */
@@ -30,6 +31,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
   const shown = useSpring(1, 0);
   const [asking, setAsking] = useState(false);
   const close = () => (dirty ? setAsking(true) : onClose());
+  useBrowserBack(close);
   const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [320, 0], extrapolate: 'clamp' });
   const actions = asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
 
