@@ -93,3 +93,18 @@ test('the sign-in screen switches to Spanish, and stays so', async ({ openApp })
   await page.reload();
   await expect(page.getByRole('button', { name: 'Enviar código' })).toBeVisible();
 });
+
+test('the code step says where the code went, and outlasts a reload', async ({ openApp, server }) => {
+  const page = await openApp(null);
+  await page.getByRole('textbox', { name: 'Email address' }).fill('pat@example.com');
+  await tap(page, 'Send code');
+  await expect(page.getByText('pat@example.com is printed in its terminal')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage })))
+    .toContain('pat@example.com');
+
+  await page.reload();
+  await page.getByRole('textbox', { name: '6-digit code' }).fill(server.lastCode());
+
+  await expect(heading(page, "What's your name?")).toBeVisible();
+});

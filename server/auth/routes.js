@@ -1,7 +1,7 @@
 import { codeCheck, codeRequest } from '#domain/schemas/auth.js';
 import { transact } from '../platform/work.js';
 import { redeemCode, sendCode } from './codes.js';
-import { signInMethods } from './senders.js';
+import { printedMethods, signInMethods } from './senders.js';
 import { endSessions, signIn } from './sessions.js';
 
 export default async function authRoutes(app) {
@@ -9,6 +9,7 @@ export default async function authRoutes(app) {
 
   app.get('/config', { config }, async () => ({
     signInMethods: signInMethods(app),
+    printedMethods: printedMethods(app),
     cards: Boolean(app.adapters.provider),
     testPayments: Boolean(app.adapters.provider?.test),
     googleMapsApiKey: app.settings.googleMapsApiKey ?? null,

@@ -12,6 +12,10 @@ export function signInMethods({ settings, adapters }) {
   return Object.keys(offered).filter((method) => offered[method]);
 }
 
+/** The methods whose codes are printed by the server, since nothing can send them. */
+export const printedMethods = (app) =>
+  signInMethods(app).filter((method) => !app.adapters[method === 'email' ? 'mailer' : 'sms']);
+
 export function requireSignInMethod(app) {
   if (signInMethods(app).length > 0) return;
   throw new SetupError(

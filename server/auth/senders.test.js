@@ -61,7 +61,8 @@ test("SMS_MODULE is handed the text, in the reader's language", async (context) 
   assert.equal(sent[0].to, '+15125550100');
   assert.match(sent[0].text, /^Tu código/);
   assert.equal(user.language, 'es');
-  assert.deepEqual((await server.anonymous.get('/config')).signInMethods, ['phone']);
+  const { signInMethods, printedMethods } = await server.anonymous.get('/config');
+  assert.deepEqual([signInMethods, printedMethods], [['phone'], []]);
 });
 
 test('a public server offers only what it can send, and no test payments', async (context) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { codeCheck } from '#domain/schemas/auth.js';
 import { useForm, useFormat } from '../../hooks';
 import { toast } from '../../services/toast';
-import { useSendCodeMutation, useVerifyCodeMutation } from '../../store/endpoints/session';
+import { useGetConfigQuery, useSendCodeMutation, useVerifyCodeMutation } from '../../store/endpoints/session';
 import { Screen } from '../common';
 import { Button, Field, Notice, Text } from '../ui';
 
@@ -15,6 +15,8 @@ export function CodeStep({ contact, onVerified, onBack }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [verifyCode] = useVerifyCodeMutation();
+  const { data: config } = useGetConfigQuery();
+  const printed = config?.printedMethods?.includes(contact.includes('@') ? 'email' : 'phone');
   // A code works once, so a retry after a later step failed must not send it again.
   const verified = useRef(null);
   const form = useForm({
@@ -36,7 +38,9 @@ export function CodeStep({ contact, onVerified, onBack }) {
 
   return (
     <Screen title={t('auth.enterCode')} onBack={onBack}>
-      <Text color="quiet">{t('auth.codeSent', { contact: format.phone(contact) })}</Text>
+      <Text color="quiet">
+        {t(printed ? 'auth.codePrinted' : 'auth.codeSent', { contact: format.phone(contact) })}
+      </Text>
       <Field
         {...form.field('code')}
         label={t('auth.code')}

@@ -8,6 +8,8 @@ const initialState = {
   businessId: null,
   /** Where to go once signed in, or once in another business: the path of a link. */
   nextPath: null,
+  /** The `{contact, until}` of a sign-in code on its way. A phone may close the app while its mail is read. */
+  awaitedCode: null,
   expired: false,
 };
 
@@ -25,10 +27,14 @@ const slice = createSlice({
     tokenRestored(state, { payload: token }) {
       // iOS keeps the keychain when an app is deleted, so a token can outlive its account details.
       if (token && state.user) state.token = token;
-      else return { ...initialState, nextPath: state.nextPath };
+      else return { ...initialState, nextPath: state.nextPath, awaitedCode: state.awaitedCode };
+    },
+    codeAwaited(state, { payload }) {
+      state.awaitedCode = payload;
     },
     signedIn(state, { payload }) {
       state.token = payload.token;
+      state.awaitedCode = null;
       state.expired = false;
       takeAccount(state, payload);
     },
@@ -55,6 +61,7 @@ export const sessionReducer = slice.reducer;
 export const {
   accountLoaded,
   businessEntered,
+  codeAwaited,
   nextPathSet,
   notifyToggled,
   signedIn,
