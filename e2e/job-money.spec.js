@@ -1,5 +1,5 @@
 import { MONDAY_MORNING } from '../server/testing/harness.js';
-import { uploadPhoto } from '../server/testing/hauler.js';
+import { CARD, uploadPhoto } from '../server/testing/hauler.js';
 import {
   chooseAction,
   confirm,
@@ -52,6 +52,37 @@ test('cancelling a job paid in cash leaves a refund to hand back and record', as
   await tap(page, 'Record refund');
   await confirm(page, 'Refund $433.00');
   await expectState(page, 'Refunded');
+});
+
+test('a refund says how much goes to the card, and how much to hand back', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 30000 });
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { card: CARD });
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Refund');
+  await fill(page, 'Amount, with tax', '200');
+  await fill(page, 'Reason', 'Came late');
+
+  await expect(sheetOf(page)).toContainText(/Back to the card\$133\.00You hand back.*\$67\.00/);
+});
+
+test('a doubled tap opens a sheet, and does not also confirm it', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'on_site');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await page.clock.install();
+  const button = page.getByRole('button', { name: 'Record cash or check' });
+  await button.waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button.tap();
+  await page.clock.runFor(250);
+
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Record payment' }).boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.resume();
+
+  await fill(page, 'Amount received', '100');
+  await confirm(page, 'Record payment');
+  expect(await reload(hauler, job)).toMatchObject({ paidCents: 10000 });
 });
 
 test('an admin types in a card for what is owed', async ({ hauler, openApp }) => {

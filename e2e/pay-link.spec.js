@@ -47,6 +47,7 @@ test('after delivery the link asks only for the balance, and a lost reply charge
   await tap(page, 'Pay $333.00');
 
   await expect(page.getByText("You're all set")).toBeVisible();
+  await expect(page.getByText('Paid in full')).toBeVisible();
   expect(await jobsOf(hauler)).toMatchObject([{ paidCents: 43300, balanceCents: 0 }]);
 });
 

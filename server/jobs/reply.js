@@ -36,6 +36,7 @@ function describeChange(job, t) {
   return {
     chargeCents: totalOf(({ step }) => CHARGE_STEPS.includes(step)),
     refundCents: totalOf(isRefund),
+    handBackCents: totalOf((payment) => isRefund(payment) && payment.method !== 'card'),
     holdCents: totalOf(({ step }) => step === 'authorize'),
     releaseCents: totalOf(({ step }) => step === 'release'),
     balanceCents: job.status === 'requested' ? 0 : unpaidCents(job),

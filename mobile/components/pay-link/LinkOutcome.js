@@ -41,7 +41,13 @@ export function LinkOutcome({ link, testPayments, onBack, onMovePin, onRefresh }
       {testPayments && LOOKS[outcome].tone === 'success' && (
         <Notice tone="warning" icon="info" title={t('payment.test')} />
       )}
-      {outcome !== 'cancelled' && <RentalCard rental={link} cents={link.bill.totalCents} />}
+      {outcome !== 'cancelled' && (
+        <RentalCard
+          rental={link}
+          cents={link.bill.totalCents}
+          label={outcome === 'paid' ? t('booking.link.paidInFull') : undefined}
+        />
+      )}
       {link.pin && (
         <>
           <PinMap pin={link.pin} />

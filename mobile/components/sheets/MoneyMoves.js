@@ -10,7 +10,7 @@ export function MoneyMoves({ preview, ...rest }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { isStaff } = useSession();
-  const { lines, taxCents, balanceCents, refundCents } = preview;
+  const { lines, taxCents, balanceCents, refundCents, handBackCents } = preview;
   const moves = MOVES.filter((move) => preview[move] > 0);
   // Credits that add up to the refund read best without their minus signs.
   const sign = refundCents === -linesTotal(preview) ? -1 : 1;
@@ -28,6 +28,10 @@ export function MoneyMoves({ preview, ...rest }) {
       {moves.map((move) => (
         <ValueRow key={move} strong label={t(`sheets.money.${move}`)} value={money(preview[move])} />
       ))}
+      {handBackCents > 0 && refundCents > handBackCents && (
+        <ValueRow label={t('sheets.money.backToCard')} value={money(refundCents - handBackCents)} />
+      )}
+      {handBackCents > 0 && <ValueRow label={t('sheets.money.byHand')} value={money(handBackCents)} />}
       {moves.length === 0 && (
         <Row>
           <Icon name="check-circle" size={18} color="primary" />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,8 @@ import { Notice } from './Notice';
 import { Lockable } from './ScrollLock';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
+
+const DOUBLE_TAP_MS = 350;
 
 /**
  * A bottom sheet that scrolls and stays above the keyboard. Its children exist only while it is visible.
@@ -78,9 +80,21 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
         </Animated.View>
       </AboveKeyboard>
+      <DoubleTapShield />
       <Toasts passive />
     </Modal>
   );
+}
+
+/** A sheet's main button lands under the finger that opened it, where a doubled tap would confirm it unread. */
+function DoubleTapShield() {
+  const styles = useStyles();
+  const [opening, setOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpening(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return opening ? <View collapsable={false} style={styles.shield} /> : null;
 }
 
 function DiscardQuestion({ onKeep, onDiscard }) {
@@ -125,6 +139,7 @@ export function ConfirmSheet({
 
 const useStyles = makeStyles(({ colors, radius, size }) => ({
   scrim: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.scrim },
+  shield: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   frame: { flex: 1 },
   outside: { flexGrow: 1, minHeight: space.xl, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
