@@ -13,6 +13,7 @@ test('a new owner goes from signing up to a link on which a customer sees two co
   await fill(page, {
     'Business name': 'Made-up Hauling',
     'Sales tax rate': '8.25%',
+    'Business phone': '512.555.0100',
     'Zone name': 'In town',
     'ZIP codes': '78701\n78702',
   });
@@ -22,6 +23,9 @@ test('a new owner goes from signing up to a link on which a customer sees two co
 
   await expect(page.getByRole('heading', { name: 'Get ready for bookings' })).toBeVisible();
   await expect(page.getByText('1 of 4')).toBeVisible();
+  expect(await server.db.selectFrom('businesses').select('phone').execute()).toEqual([
+    { phone: '+15125550100' },
+  ]);
   for (const count of ['New', 'Scheduled', 'On site', 'Due pickup']) {
     await expect(page.getByRole('button', { name: count }).first()).toContainText('0');
   }

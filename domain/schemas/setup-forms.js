@@ -77,4 +77,4 @@ export const businessForm = basics.extend({
   address: blankAs(null, businessFields.address),
 });
 
-export const newBusinessForm = basics.extend({ zones: z.array(zoneForm) });
+export const newBusinessForm = basics.extend({ phone: businessForm.shape.phone, zones: z.array(zoneForm) });

@@ -5,7 +5,7 @@ import { Screen } from '../../components/common';
 import { BusinessBasics } from '../../components/setup/BusinessBasics';
 import { BLANK_ZONE, filledZones, FirstZones } from '../../components/setup/FirstZones';
 import { LeaveQuestion } from '../../components/setup/LeaveQuestion';
-import { Button, Card, Notice, ValueRow } from '../../components/ui';
+import { Button, Card, Field, Notice, ValueRow } from '../../components/ui';
 import { useForm } from '../../hooks';
 import { useCreateBusinessMutation } from '../../store/endpoints/account';
 
@@ -16,7 +16,7 @@ export default function BusinessSetupScreen() {
   const [create] = useCreateBusinessMutation();
   const form = useForm({
     schema: newBusinessForm,
-    initial: { name: '', timezone: phoneTimeZone(), taxRatePct: '', zones: [BLANK_ZONE] },
+    initial: { name: '', timezone: phoneTimeZone(), taxRatePct: '', phone: '', zones: [BLANK_ZONE] },
     toInput: (typed) => ({ ...typed, zones: filledZones(typed.zones) }),
     onSubmit: (body) => create(body).unwrap(),
   });
@@ -31,6 +31,12 @@ export default function BusinessSetupScreen() {
     <Screen title={t('setup.business.title')} subtitle={t('setup.business.subtitle')} footer={footer}>
       <Card>
         <BusinessBasics form={form} />
+        <Field
+          label={t('setup.business.phone')}
+          hint={t('setup.business.phoneHint')}
+          kind="phone"
+          {...form.field('phone')}
+        />
         <ValueRow label={t('setup.business.currency')} value={t('setup.business.dollars')} />
       </Card>
       <FirstZones form={form} />
