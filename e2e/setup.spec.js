@@ -23,7 +23,7 @@ test('a new owner goes from signing up to a link on which a customer sees two co
 
   await expect(page.getByRole('heading', { name: 'Get ready for bookings' })).toBeVisible();
   await expect(page.getByText('1 of 4')).toBeVisible();
-  expect(await server.db.selectFrom('businesses').select('phone').execute()).toEqual([
+  expect(await server.app.db.selectFrom('businesses').select('phone').execute()).toEqual([
     { phone: '+15125550100' },
   ]);
   for (const count of ['New', 'Scheduled', 'On site', 'Due pickup']) {
