@@ -57,7 +57,8 @@ test('cancelling a job paid in cash leaves a refund to hand back and record', as
 test('a refund says how much goes to the card, and how much to hand back', async ({ hauler, openApp }) => {
   const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
   await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 30000 });
-  await hauler.owner.post(`/jobs/${job.id}/pay`, { card: GOOD_CARD });
+  const { cardToken } = await hauler.owner.post('/cards', GOOD_CARD);
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { cardToken });
   const page = await openApp(hauler.owner, `jobs/${job.id}`);
   await chooseAction(page, 'Refund');
   await fill(page, 'Amount, with tax', '200');
