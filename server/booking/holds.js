@@ -2,31 +2,39 @@ import { freeCounter } from '#domain/availability.js';
 import { precompile } from '../db/precompile.js';
 import { HOLDING } from '../jobs/queries.js';
 
-const selectHolders = precompile((db, slot) =>
+/** A query of one business, as a function that may narrow it to some sizes. */
+function bySize(build) {
+  const ofBusiness = (db, slot) => build(db).where('businessId', '=', slot('businessId'));
+  const selectAll = precompile(ofBusiness);
+  const selectSize = precompile((db, slot) => ofBusiness(db, slot).where('sizeId', '=', slot('sizeId')));
+  return async (db, businessId, sizeIds) => {
+    if (sizeIds.length === 0) return selectAll(db, { businessId });
+    const lists = [];
+    for (const sizeId of new Set(sizeIds)) lists.push(await selectSize(db, { businessId, sizeId }));
+    return lists.flat();
+  };
+}
+
+const selectHolders = bySize((db) =>
   db
     .selectFrom('jobs')
     .select(['id', 'number', 'customerName', 'sizeId', 'containerId', 'status', 'stranded'])
     .select(['dropDate', 'pickupDate', 'pickupRequestedDate', 'swapDate'])
-    .where('businessId', '=', slot('businessId'))
     .where(HOLDING),
 );
 
-const selectInService = precompile((db, slot) =>
-  db
-    .selectFrom('containers')
-    .select(['id', 'sizeId'])
-    .where('businessId', '=', slot('businessId'))
-    .where('manualState', 'is', null)
-    .orderBy('code'),
+const selectInService = bySize((db) =>
+  db.selectFrom('containers').select(['id', 'sizeId']).where('manualState', 'is', null).orderBy('code'),
 );
 
 /**
- * Everything that holds a container now. `jobs` are all of them, and `ofSize(sizeId, exceptJobId?)` gives
- * one size's `{containerIds, jobs, freeOn}`.
+ * What holds a container now, of every size unless some are named. `jobs` are all of them, and
+ * `ofSize(sizeId, exceptJobId?)` gives one size's `{containerIds, jobs, freeOn}`.
  */
-export async function loadHolds({ db, business, today }) {
-  const jobs = await selectHolders(db, { businessId: business.id });
-  const containers = await selectInService(db, { businessId: business.id });
+export async function loadHolds({ db, business, today }, ...sizeIds) {
+  // The cap on stops counts the jobs of every size.
+  const jobs = await selectHolders(db, business.id, business.maxStopsPerDay ? [] : sizeIds);
+  const containers = await selectInService(db, business.id, sizeIds);
   return {
     jobs,
     ofSize(sizeId, exceptJobId) {

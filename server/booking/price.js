@@ -40,7 +40,7 @@ export async function priceRental(scope, request, customer, judgeDates = judgeNe
     });
   }
 
-  const holds = await loadHolds(scope);
+  const holds = await loadHolds(scope, sizeId, request.replacedSizeId ?? sizeId);
   const calendar = calendarFor(scope, holds, { sizeId, sizeLabel: size.label, waiveRules });
   const waivedRule = judgeDates({ dropDate, pickupDate }, calendar, holds);
   const { zip, zone } = await locate(scope, request.address);

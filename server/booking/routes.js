@@ -16,7 +16,7 @@ async function availability(scope, { sizeId, from, to, jobId }) {
   const sizes = scope.db.selectFrom('sizes').select('id').where('businessId', '=', scope.business.id);
   if (!(await sizes.where('id', '=', sizeId).executeTakeFirst())) throw notFound();
   const job = jobId && (await requireVisibleJob(scope, jobId));
-  const freeOn = freeFor(scope, await loadHolds(scope), sizeId, job);
+  const freeOn = freeFor(scope, await loadHolds(scope, sizeId), sizeId, job);
   return { items: eachDay(from, to).map((date) => ({ date, free: freeOn(date) })), nextCursor: null };
 }
 

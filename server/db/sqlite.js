@@ -32,6 +32,8 @@ export function sqliteDialect(file, { readonly = false, journal = 'wal' } = {}) 
   if (!readonly) connection.pragma(`journal_mode = ${journal}`);
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // A checkpoint holds up the write that meets it. At the default of 1,000 pages, one booking in fifteen would.
+  connection.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache({ max: 1000, memoMethod: (query) => connection.prepare(query) });
   const config = {

@@ -19,7 +19,7 @@ export async function finishAccepting(work, job) {
 }
 
 async function whyNoContainer(work, job) {
-  const { freeOn } = (await loadHolds(work)).ofSize(job.sizeId, job.id);
+  const { freeOn } = (await loadHolds(work, job.sizeId)).ofSize(job.sizeId, job.id);
   const { from, to } = holdOf(job, work.today);
   const shortage = shortageRefusal(later(from, work.today), to, undefined, {
     freeOn,

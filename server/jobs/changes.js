@@ -28,14 +28,14 @@ const ownCalendar = (work, holds, job, waiveRules) =>
   calendarFor(work, holds, { sizeId: job.sizeId, sizeLabel: job.sizeLabel, job, waiveRules });
 
 async function judgeDates(work, job, dates, { waiveRules, after }) {
-  const holds = await loadHolds(work);
+  const replaced = job.swapOfId && (await openJob(work, job.swapOfId));
+  const holds = await loadHolds(work, job.sizeId, replaced?.sizeId ?? job.sizeId);
   const calendar = ownCalendar(work, holds, job, waiveRules);
   if (dates.dropDate === job.dropDate) {
     const suggest = (within) => nearestPickups({ ...dates, after }, within);
     return enforceDates(calendar, (within) => pickupRefusal(dates, within), suggest);
   }
   if (isOut(job)) throw conflict('already_delivered', { field: 'dropDate' });
-  const replaced = job.swapOfId && (await openJob(work, job.swapOfId));
   const swapRefusal = ({ dropDate: date }) =>
     replaced?.state === 'open'
       ? keepUntilRefusal(work, holds, replaced, { date, sizeId: job.sizeId, swapId: job.id })
@@ -90,7 +90,8 @@ export async function requestPickup(work, job, { date }) {
   const latest = lastPickupRequestDate(job, today);
   if (date > latest) throw new Refusal('pickup_too_late', { field, params: { date: latest } });
   const refusal =
-    date !== job.pickupDate && stopRefusal(date, field, ownCalendar(work, await loadHolds(work), job, true));
+    date !== job.pickupDate &&
+    stopRefusal(date, field, ownCalendar(work, await loadHolds(work, job.sizeId), job, true));
   if (refusal) throw refusal;
 
   // Asking again for a later day doesn't undo the delay that the hauler has already caused.

@@ -25,7 +25,7 @@ export async function depart(work, job, body) {
   const isDrop = body.status === 'en_route_drop';
   if (isDrop) {
     // Leaving ahead of the drop day takes a container for days that nobody had set aside.
-    const { freeOn } = (await loadHolds(work)).ofSize(job.sizeId, job.id);
+    const { freeOn } = (await loadHolds(work, job.sizeId)).ofSize(job.sizeId, job.id);
     const shortage = shortageRefusal(work.today, addDays(job.dropDate, -1), undefined, {
       freeOn,
       sizeLabel: job.sizeLabel,
@@ -84,7 +84,7 @@ async function takeAwayReplaced(work, swap, body) {
 
 /** The jobs other than this one that name a container. */
 export async function rivalsFor(work, job, containerId) {
-  return (await loadHolds(work)).jobs.filter(
+  return (await loadHolds(work, job.sizeId)).jobs.filter(
     (other) => other.containerId === containerId && other.id !== job.id,
   );
 }

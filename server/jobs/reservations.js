@@ -9,7 +9,7 @@ import { openJob, saveJob } from './store.js';
  * The caller saves `job`.
  */
 export async function reserveContainer(work, job, containerId) {
-  const { containerIds, jobs } = (await loadHolds(work)).ofSize(job.sizeId, job.id);
+  const { containerIds, jobs } = (await loadHolds(work, job.sizeId)).ofSize(job.sizeId, job.id);
   const plan = planReservations({
     containerIds,
     jobs: [...jobs, job],

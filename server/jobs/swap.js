@@ -35,7 +35,14 @@ export async function swapJob(
 ) {
   const { wasteTypeId, address, lat, lng, pinSource, instructions, contactPhone } = replaced;
   const site = { wasteTypeId, address, lat, lng, pinSource, instructions, contactPhone };
-  const request = { ...site, sizeId, dropDate: date, pickupDate, waiveRules };
+  const request = {
+    ...site,
+    sizeId,
+    replacedSizeId: replaced.sizeId,
+    dropDate: date,
+    pickupDate,
+    waiveRules,
+  };
 
   function judgeDates(dates, calendar, holds) {
     const refusalOf = (asked, within) =>
