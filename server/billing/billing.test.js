@@ -210,6 +210,7 @@ test('cash and checks are recorded in part or in full, and handed back by hand',
     [paid.paymentState, paid.payments.map(({ taxCents }) => taxCents)],
     ['paid', [1524, 1776]],
   );
+  assert.deepEqual(paymentsOf(paid), ['charge paid 20000', 'charge paid 23300']);
   assert.equal((await move(owner, job, 'cancelled')).paymentState, 'refund_due');
   const back = await act(owner, job, 'refund', { amountCents: 43300, reason: 'Handed back' });
   assert.deepEqual([back.paymentState, back.creditNotes], ['refunded', []]);

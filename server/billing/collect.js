@@ -30,7 +30,8 @@ export function refuseIfProcessing(job) {
   if (isProcessing(job)) throw conflict('payment_in_progress');
 }
 
-const kindOfNextPayment = (job) => (job.payments.some(({ paidDate }) => paidDate) ? 'extra' : 'charge');
+// Money goes to the oldest invoice first, and that one is the booking's.
+const kindOfNextPayment = (job) => (job.invoices[0].state === 'issued' ? 'charge' : 'extra');
 
 function holdQuote(work, job, card, payerId) {
   const amountCents = quoteRental(job).totalCents;
