@@ -20,7 +20,7 @@ const start = (args, cwd, env, input) =>
   });
 
 const children = [
-  start(['server/cli.js', ...process.argv.slice(2)], ROOT, { HOST: host, PUBLIC_URL: url }, 'ignore'),
+  start(['server/cli.js', ...process.argv.slice(2)], ROOT, { HOST: host }, 'ignore'),
   start(
     [EXPO_CLI, 'start', '--go'],
     MOBILE,
