@@ -1,13 +1,13 @@
 import { earlier, later } from './dates.js';
-import { isOut } from './job-status.js';
+import { hasLeftYard, isOut } from './job-status.js';
 
 /** The days on which an open job holds a container. One that is still out stays held through today. */
 export function holdOf(job, today) {
-  const hasLeftYard = isOut(job) || job.status === 'en_route_drop';
+  const fixed = hasLeftYard(job);
   return {
-    from: hasLeftYard ? earlier(job.dropDate, today) : job.dropDate,
+    from: fixed ? earlier(job.dropDate, today) : job.dropDate,
     to: later(later(job.pickupDate, job.swapDate), today),
-    fixed: hasLeftYard,
+    fixed,
   };
 }
 

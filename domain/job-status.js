@@ -58,6 +58,8 @@ export function stateOf(status) {
 /** A stranded container was reported delivered for a job that had been cancelled. */
 export const isOut = (job) => ON_SITE.includes(job.status) || Boolean(job.stranded);
 
+export const hasLeftYard = (job) => isOut(job) || job.status === 'en_route_drop';
+
 export const isEnRoute = (job) => job.status in STEP_BACK;
 
 /** `drop`, `pick`, or null once the job is over. */
@@ -71,5 +73,3 @@ export function nextStopDate(job) {
   if (stop === 'drop') return job.dropDate;
   return stop && earlier(job.pickupDate, job.pickupRequestedDate);
 }
-
-export const isApproximatePin = (pinSource) => pinSource === 'plain_map' || pinSource === 'zip_centre';

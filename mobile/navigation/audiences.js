@@ -2,7 +2,6 @@ import { CREW, MEMBERS, STAFF } from '#domain/roles.js';
 
 // Who a screen is for: the four roles, someone with no business yet, and someone signed out.
 export { CREW, MEMBERS, STAFF };
-export const DRIVER = ['driver'];
 export const CUSTOMER = ['customer'];
 export const NEWCOMER = ['newcomer'];
 export const SIGNED_IN = [...MEMBERS, ...NEWCOMER];

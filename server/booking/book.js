@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { distanceMeters, FAR_PIN_METERS } from '#domain/geo.js';
+import { isFarFrom } from '#domain/pin.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { isStaff } from '#domain/roles.js';
 import { findUsableCard } from '../billing/cards.js';
@@ -36,7 +36,7 @@ const presentRental = ({ quote, prices, freeCancelUntil, termsVersion }, t) => (
 /** Flags a pin that is far from its ZIP. It may be right, so it is not refused. */
 export async function checkPin(work, job) {
   const centre = await zipCentre(job.zip);
-  const pinFar = Number(Boolean(centre) && distanceMeters(centre, job) > FAR_PIN_METERS);
+  const pinFar = Number(isFarFrom(centre, job));
   if (pinFar && !job.pinFar) raiseAlert(work, job, 'pin_far');
   if (!pinFar) resolveAlerts(work, job, 'pin_far');
   job.pinFar = pinFar;

@@ -1,7 +1,7 @@
 import { isOut, STEP_BACK, WITHOUT_DRIVER } from '#domain/job-status.js';
 import { conflict, Refusal } from '#domain/refusal.js';
-import { CREW } from '#domain/roles.js';
 import { notify } from '../notifications/notify.js';
+import { findCrewMember } from '../people/crew.js';
 import { findContainerFor, reserveContainer } from './reservations.js';
 import { openJob, saveJob } from './store.js';
 import { raiseAlert, recordEvent, resolveAlerts, setStatus } from './timeline.js';
@@ -34,15 +34,7 @@ export async function assignDriver(work, job, driverId) {
   await notify(work, job, 'driver', 'stop_removed');
   if (!driverId) return takeDriverOff(work, job);
 
-  const driver = await work.db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select('users.name')
-    .where('businessId', '=', job.businessId)
-    .where('userId', '=', driverId)
-    .where('status', '=', 'active')
-    .where('role', 'in', CREW)
-    .executeTakeFirst();
+  const driver = await findCrewMember(work, driverId);
   if (!driver) throw new Refusal('driver_unknown', { field: 'driverId' });
 
   const isFirst = job.status === 'accepted';

@@ -9,7 +9,7 @@ import {
 } from '#domain/booking-dates.js';
 import { freeCancelUntil } from '#domain/business-time.js';
 import { later } from '#domain/dates.js';
-import { isOut } from '#domain/job-status.js';
+import { hasLeftYard, isOut } from '#domain/job-status.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { requote } from '../billing/rebill.js';
 import { checkPin, recordWaiver } from '../booking/book.js';
@@ -58,8 +58,7 @@ async function changeDates(work, job, dates, { kind, ...options }) {
   const params = { from: job.dropDate, to: job.pickupDate };
   recordEvent(work, job, kind, { params });
   recordWaiver(work, job, waivedRule);
-  const hasLeftYard = isOut(job) || job.status === 'en_route_drop';
-  if (job.containerId) await reserveContainer(work, job, hasLeftYard ? job.containerId : undefined);
+  if (job.containerId) await reserveContainer(work, job, hasLeftYard(job) ? job.containerId : undefined);
   if (dropMoved) await syncReplacedJob(work, job);
   await requote(work, job, { code: 'date_change', params });
   for (const audience of ['customer', 'driver']) await notify(work, job, audience, 'dates_changed', params);

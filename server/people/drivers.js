@@ -1,19 +1,9 @@
 import { later } from '#domain/dates.js';
 import { BEFORE_DROP, isEnRoute } from '#domain/job-status.js';
-import { CREW } from '#domain/roles.js';
 import { dayOfStop } from '#domain/route.js';
+import { crewOf } from './crew.js';
 
 const ACCEPTED_SWAP = BEFORE_DROP.filter((status) => status !== 'requested');
-
-function crewOf({ db, business }) {
-  return db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'name', 'phone', 'email', 'role'])
-    .where('businessId', '=', business.id)
-    .where('role', 'in', CREW)
-    .where('status', '=', 'active');
-}
 
 function assignedJobs({ db, business }) {
   return db

@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 import { isEnRoute, ON_SITE } from '#domain/job-status.js';
 import { notFound } from '#domain/refusal.js';
-import { CREW, isStaff } from '#domain/roles.js';
+import { isStaff } from '#domain/roles.js';
 import { DAYS_TO_WEIGH } from '#domain/route.js';
 import { precompile } from '../db/precompile.js';
 import { finishSummary, summaryColumns } from '../jobs/present.js';
 import { HOLDING, jobsWithNames } from '../jobs/queries.js';
+import { findCrewMember } from '../people/crew.js';
 
 const MAX_LOADS = 50;
 
@@ -58,17 +59,10 @@ function linkedJobs(db, column, ids) {
 }
 
 /** The caller, or for staff anyone who drives: `{id, name}`. */
-export async function findDriver({ db, business, actor }, driverId = actor.userId) {
+export async function findDriver(scope, driverId = scope.actor.userId) {
+  const { actor } = scope;
   if (driverId !== actor.userId && !isStaff(actor.role)) throw notFound();
-  const driver = await db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['users.id', 'users.name'])
-    .where('businessId', '=', business.id)
-    .where('userId', '=', driverId)
-    .where('status', '=', 'active')
-    .where('role', 'in', CREW)
-    .executeTakeFirst();
+  const driver = await findCrewMember(scope, driverId);
   if (!driver) throw notFound();
   return driver;
 }
