@@ -35,6 +35,12 @@ export function isActionOpen(job, action) {
 
 export const canDo = (job, role, action) => mayEver(role, action) && isActionOpen(job, action);
 
+/** Cash or a check that staff entered as received. Only these can be taken back as entered by mistake. */
+export const isRecordedByHand = ({ kind, method }) => kind !== 'refund' && method !== 'card';
+
+export const standingEntries = ({ payments = [] }) =>
+  payments.filter((payment) => isRecordedByHand(payment) && payment.state === 'paid');
+
 /** What a card would be asked for now: a request's whole total, or else the balance. */
 export function amountDue(job) {
   if (!isActionOpen(job, 'pay')) return 0;

@@ -2,10 +2,13 @@
 import { clamp, prorate, sumOf, taxOn, withoutTax } from './money.js';
 
 export const isRefund = (payment) => payment.kind === 'refund';
+/** Cancels an entry that was made by mistake. Like a refund, it names that entry in refundOfId. */
+export const isReversal = (payment) => payment.kind === 'reversal';
+const countsAgainst = (payment) => isRefund(payment) || isReversal(payment);
 const hasMoved = (payment) => payment.paidDate != null;
 const isPromisedRefund = (payment) => isRefund(payment) && payment.state === 'pending';
 const netOf = (payments, key) =>
-  payments.reduce((net, one) => net + (isRefund(one) ? -one[key] : one[key]), 0);
+  payments.reduce((net, one) => net + (countsAgainst(one) ? -one[key] : one[key]), 0);
 const countsAsHeld = (payment) => hasMoved(payment) || isPromisedRefund(payment);
 
 export const liveInvoices = ({ invoices }) =>
@@ -41,7 +44,7 @@ export function unpaidCents(books) {
 }
 
 export function refundableOn({ payments }, payment) {
-  if (isRefund(payment) || !hasMoved(payment)) return 0;
+  if (countsAgainst(payment) || !hasMoved(payment)) return 0;
   const refunds = payments.filter((one) => one.refundOfId === payment.id && one.state !== 'failed');
   return payment.amountCents - sumOf(refunds, 'amountCents');
 }
@@ -59,7 +62,7 @@ export function paymentStateOf(job) {
   if (balance < 0) return 'refund_due';
   if (balance > 0) return paid > 0 ? 'balance_due' : 'unpaid';
   if (paid > 0) return 'paid';
-  return job.payments.some(hasMoved) ? 'refunded' : 'none';
+  return job.payments.filter(isRefund).some(hasMoved) ? 'refunded' : 'none';
 }
 
 /** Sets each invoice's paidCents and state. Free money goes to `firstId`, then to the oldest invoice. */
@@ -74,6 +77,15 @@ export function spreadPayments(books, firstId) {
     free -= share;
     invoice.state = invoice.paidCents === owed(invoice) ? 'paid' : 'issued';
   }
+}
+
+/** The same from scratch, so that each payment that still stands stays with the invoice that it was for. */
+export function respreadPayments(books) {
+  for (const invoice of liveInvoices(books)) {
+    const own = books.payments.filter(({ invoiceId }) => invoiceId === invoice.id);
+    invoice.paidCents = own.reduce((cents, payment) => cents + refundableOn(books, payment), 0);
+  }
+  spreadPayments(books);
 }
 
 /** The tax in what the invoices have been paid, less the tax that payments already account for. */

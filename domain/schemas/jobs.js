@@ -92,3 +92,5 @@ export const actionBodies = {
 };
 
 export const feeDecision = z.object({ approve: z.boolean() });
+
+export const voidReason = z.object({ note: note.nullish() });

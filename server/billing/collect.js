@@ -68,9 +68,15 @@ export async function renewHold(work, job) {
   if (card) holdQuote(work, job, card);
 }
 
+/** Dates a payment or refund whose money has moved, and gives it the job's next receipt number. */
+export function markMoved(work, job, payment) {
+  const receiptNumber = 1 + Math.max(...job.payments.map((one) => one.receiptNumber ?? 0));
+  Object.assign(payment, { state: 'paid', step: null, paidDate: work.today, at: work.now, receiptNumber });
+}
+
 /** Books money that has arrived, with its share of the tax, and sends its receipt. */
 export async function receive(work, job, payment) {
-  Object.assign(payment, { state: 'paid', step: null, paidDate: work.today, at: work.now });
+  markMoved(work, job, payment);
   payment.invoiceId ??= job.invoices.find((one) => !one.invoiceId && one.state === 'issued')?.id ?? null;
   spreadPayments(job, payment.invoiceId);
   payment.taxCents = clamp(unrecordedTax(job), 0, payment.amountCents);

@@ -14,12 +14,12 @@ import { Refusal } from '#domain/refusal.js';
 import { queueDocumentMail } from '../documents/mailing.js';
 import { recordEvent } from '../jobs/timeline.js';
 import { notify } from '../notifications/notify.js';
-import { addPayment, refuseIfProcessing } from './collect.js';
+import { addPayment, markMoved, refuseIfProcessing } from './collect.js';
 import { applyCredit } from './invoices.js';
 
 /** Books a refund that has left, and sends its receipt. */
 export async function confirmRefund(work, job, refund) {
-  Object.assign(refund, { state: 'paid', step: null, paidDate: work.today, at: work.now });
+  markMoved(work, job, refund);
   const original = job.payments.find(({ id }) => id === refund.refundOfId);
   const returned = job.payments.filter((one) => one.refundOfId === original.id && one.state === 'paid');
   if (sumOf(returned, 'amountCents') === original.amountCents) original.state = 'refunded';

@@ -11,6 +11,8 @@ const seed = Number(process.env.MODEL_SEED ?? 20270301);
 
 const FIXED_FOR_EVER = ['number', 'lines', 'parties', 'subtotalCents', 'taxCents', 'totalCents'];
 
+const billsOf = ({ jobs }) => new Map(jobs.map(({ id, totalCents }) => [id, totalCents]));
+
 async function playAndAudit(world, step, before) {
   const today = world.today();
   const outcome = await world.play(step, before);
@@ -20,6 +22,8 @@ async function playAndAudit(world, step, before) {
     const now = books.invoices.find(({ id }) => id === invoice.id);
     for (const key of FIXED_FOR_EVER) assert.equal(now[key], invoice[key], 'an issued invoice changed');
   }
+
+  if (step.kind === 'mistake') assert.deepEqual(billsOf(books), billsOf(before), 'a mistake changed a bill');
 
   // Only time, or a container left at a cancelled job, may leave a day short.
   const isFactOfLife = step.kind === 'wait' || outcome === 'kept';
@@ -62,6 +66,6 @@ test(`the books balance after each of ${steps} random steps`, async (t) => {
     unbiased: true,
   });
   t.diagnostic(`Steps that went through: ${JSON.stringify(done)}`);
-  for (const kind of ['book', 'advance', 'swap', 'refund', 'weigh', 'cancel', 'extend', 'pay'])
+  for (const kind of ['book', 'advance', 'swap', 'refund', 'weigh', 'cancel', 'extend', 'pay', 'mistake'])
     assert.ok(done[kind] > 0, `no ${kind} went through`);
 });

@@ -122,7 +122,8 @@ test("a two-truck hauler's week balances to the cent, with every container where
   assert.equal((await refuse(customer, extended, 'extend', { pickupDate: day(3) })).code, 'day_closed');
   await act(customer, extended, 'extend', { pickupDate: day(5) });
   const swap = await act(customer, swapped, 'swap', { date: day(2), pickupDate: day(8) });
-  await act(owner, cash, 'pay', { method: 'check', amountCents: 20_000 });
+  const check = { method: 'check', amountCents: 20_000 };
+  const [misplaced] = (await act(owner, exempt, 'pay', check)).payments;
   const { link } = await owner.post(`/jobs/${linked.id}/pay-link`);
   const payPage = `/pay-links/${link.split('/').at(-1)}`;
   const payment = await server.anonymous.post(`${payPage}/cards`, GOOD_CARD);
@@ -130,6 +131,8 @@ test("a two-truck hauler's week balances to the cent, with every container where
   await workDay();
 
   // Wednesday, and Thursday's holiday
+  await act(owner, exempt, `payments/${misplaced.id}/void`, { note: 'Wrong job' });
+  await act(owner, cash, 'pay', check);
   assert.equal((await move(customer, calledOff, 'cancelled')).paidCents > 0, true);
   const { fees } = await act(trucks[dirty.number % 2], dirty, 'fees', {
     feeTypeId,

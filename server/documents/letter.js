@@ -16,11 +16,17 @@ export async function composeLetter(app, photos, { businessId, jobId, documentId
 
   const t = translatorFor(language ?? undefined);
   const document = documentsOf(job, t).find(({ id }) => id === documentId);
-  const { title, number, business, photo } = document;
+  const { title, number, business, photo, stamp } = document;
   return {
     to: { address: email },
     replyTo: scope.business.email ?? undefined,
-    subject: t('document.subject', { title, number, business: business.name }),
+    subject: t('document.subject', {
+      title,
+      number,
+      business: business.name,
+      context: stamp?.code,
+      stamp: stamp?.label,
+    }),
     text: documentText(document),
     html: documentPage(document, t, `cid:${PHOTO_CID}`),
     attachments: photo

@@ -6,7 +6,7 @@ import { presentLines } from '../jobs/present.js';
 
 const say = (t, key, params) => t(`document.${key}`, params);
 const fact = (t, key, value) => ({ label: say(t, `fact.${key}`), value });
-const stamp = (t, code) => ({ code, label: say(t, `stamp.${code}`) });
+const stamp = (t, code, params) => ({ code, label: say(t, `stamp.${code}`, params) });
 
 function partyOf(heading, { name, address, phone, email }) {
   return { heading, name, details: [address, phone && formatPhone(phone), email].filter(Boolean) };
@@ -57,11 +57,16 @@ function describeInvoice(t, job, invoice) {
   };
 }
 
-// A payment's place in its job's list never changes.
-const receiptNumber = (job, payment) => `R-${job.number}-${payment.position + 1}`;
+const receiptNumber = (job, payment) => `R-${job.number}-${payment.receiptNumber}`;
+
+function receiptStamp(t, payment) {
+  if (payment.state === 'void') return stamp(t, 'void', { context: 'receipt' });
+  return stamp(t, isRefund(payment) || payment.state === 'refunded' ? 'refunded' : 'paid');
+}
 
 function describeReceipt(t, job, payment) {
   const { amountCents, taxCents, method, brand, last4 } = payment;
+  const context = last4 ? undefined : 'unnamed';
   const refunded = job.payments.find(({ id }) => id === payment.refundOfId);
   const invoice = job.invoices.find(({ id }) => id === payment.invoiceId) ?? job.invoices[0];
   // One payment can settle several invoices, and then names none.
@@ -80,11 +85,11 @@ function describeReceipt(t, job, payment) {
     date: payment.paidDate,
     at: payment.at,
     totalCents: amountCents,
-    stamp: stamp(t, refunded || payment.state === 'refunded' ? 'refunded' : 'paid'),
-    notes: [payment.test && say(t, 'testNote')],
+    stamp: receiptStamp(t, payment),
+    notes: [payment.state === 'void' && say(t, 'mistakeNote'), payment.test && say(t, 'testNote')],
     parties: JSON.parse(invoice.parties),
     facts: [
-      fact(t, refunded ? 'refundedTo' : 'paidBy', say(t, `method.${method}`, { brand, last4 })),
+      fact(t, refunded ? 'refundedTo' : 'paidBy', say(t, `method.${method}`, { brand, last4, context })),
       isForInvoice && fact(t, 'invoice', invoice.number),
       refunded && fact(t, 'receipt', receiptNumber(job, refunded)),
     ],
@@ -95,17 +100,15 @@ function describeReceipt(t, job, payment) {
   };
 }
 
-function finish(t, job, id, { parties, facts, notes, ...document }) {
+function finish(t, job, { parties, facts, notes, ...document }) {
   const title = say(t, `title.${document.kind}`);
   return {
-    id,
-    jobId: job.id,
     ...document,
     title,
     fileName: `${title} ${document.number}`.replaceAll(' ', '-'),
     notes: notes.filter(Boolean),
     business: partyOf(null, parties.business),
-    customer: partyOf(say(t, 'customer'), parties.customer),
+    customer: parties.customer && partyOf(say(t, 'customer'), parties.customer),
     facts: [
       fact(t, 'date', formatDay(document.date, t.language, 'date')),
       fact(t, 'order', `#${job.number}`),
@@ -117,9 +120,20 @@ function finish(t, job, id, { parties, facts, notes, ...document }) {
 
 /** A job record's invoices, credit notes and receipts, oldest first. Only money that has moved has a receipt. */
 export function documentsOf(job, t) {
-  const invoices = job.invoices.map((one) => finish(t, job, one.id, describeInvoice(t, job, one)));
-  const receipts = job.payments
-    .filter(({ paidDate }) => paidDate)
-    .map((one) => finish(t, job, one.id, describeReceipt(t, job, one)));
+  const documentOf = (describe) => (row) => ({
+    id: row.id,
+    jobId: job.id,
+    ...finish(t, job, describe(t, job, row)),
+  });
+  const invoices = job.invoices.map(documentOf(describeInvoice));
+  const receipts = job.payments.filter((one) => one.receiptNumber).map(documentOf(describeReceipt));
   return [...invoices, ...receipts].sort((one, other) => one.at.localeCompare(other.at));
+}
+
+/** A receipt for someone who is not signed in. It has no customer, card or id, and the business's name and phone. */
+export function anonymousReceipt(job, payment, t) {
+  const receipt = describeReceipt(t, job, { ...payment, brand: null, last4: null });
+  const { name, phone } = receipt.parties.business;
+  const parties = { business: { name, phone }, customer: null, address: job.address };
+  return finish(t, job, { ...receipt, parties });
 }

@@ -98,7 +98,7 @@ export function documentPage(document, t, photoSource) {
             ${heading(document)} ${notes.map((note) => html`<p class="note">${note}</p>`)}
             <table role="presentation">
               <tr>
-                <td class="half">${party(customer)}</td>
+                <td class="half">${customer && party(customer)}</td>
                 <td>
                   <table class="facts">
                     ${facts.map(factRow)}

@@ -1,6 +1,6 @@
 import { lateDays } from '#domain/final-bill.js';
 import { isEnRoute, ON_SITE, partyOf } from '#domain/job-status.js';
-import { heldCents } from '#domain/ledger.js';
+import { heldCents, isReversal } from '#domain/ledger.js';
 import { lineLabel } from '#domain/localization/index.js';
 import { quoteRental } from '#domain/quote.js';
 import { firstName } from '#domain/text.js';
@@ -44,7 +44,9 @@ export function presentSummary(job, role) {
 const HIDDEN_EVENTS = {
   staff: new Set(),
   driver: new Set(
-    words('paid payment_failed refunded refund_failed discount fee_approved late_days_waived rule_waived'),
+    words(
+      'paid payment_failed payment_voided refunded refund_failed discount fee_approved late_days_waived rule_waived',
+    ),
   ),
   customer: new Set(
     words(
@@ -110,9 +112,9 @@ function presentMoney(job, t, today) {
     refundableCents: heldCents(job),
     lateDays: ON_SITE.includes(job.status) || job.pickedUpDate ? lateDays(job, job.pickedUpDate ?? today) : 0,
     lateDaysWaived: Boolean(job.lateDaysWaived),
-    payments: job.payments.map((payment) =>
-      Object.assign(pick(payment, PAYMENT_FIELDS), { test: Boolean(payment.test) }),
-    ),
+    payments: job.payments
+      .filter((payment) => !isReversal(payment))
+      .map((payment) => Object.assign(pick(payment, PAYMENT_FIELDS), { test: Boolean(payment.test) })),
     invoices: documents.filter(({ invoiceId }) => !invoiceId),
     creditNotes: documents.filter(({ invoiceId }) => invoiceId),
   };

@@ -1,7 +1,8 @@
 import { notFound } from '#domain/refusal.js';
 import { MEMBERS, STAFF } from '#domain/roles.js';
 import { id, idParams } from '#domain/schemas/common.js';
-import { actionBodies, actionQuery, feeDecision, jobsQuery } from '#domain/schemas/jobs.js';
+import { actionBodies, actionQuery, feeDecision, jobsQuery, voidReason } from '#domain/schemas/jobs.js';
+import { voidPayment } from '../billing/void-payment.js';
 import { actOnJob, resolveAlert } from './actions.js';
 import { decideFee } from './fees.js';
 import { jobsPageJson } from './list.js';
@@ -47,6 +48,11 @@ export default async function jobRoutes(app) {
     '/jobs/:id/fees/:feeId',
     { params: idParams.extend({ feeId: id }), body: feeDecision },
     (work, job, { params, body }) => decideFee(work, job, params.feeId, body.approve),
+  );
+  staffEdit(
+    '/jobs/:id/payments/:paymentId/void',
+    { params: idParams.extend({ paymentId: id }), body: voidReason },
+    (work, job, { params, body }) => voidPayment(work, job, params.paymentId, body),
   );
   staffEdit(
     '/jobs/:id/alerts/:alertId/resolve',

@@ -106,3 +106,40 @@ test('only staff make links, and only where there is something to do', async (co
   assert.equal((await refuse(owner, paid, 'pay-link', {})).code, 'nothing_owed');
   assert.equal((await refuse(owner, { id: 'missing' }, 'pay-link', {})).status, 404);
 });
+
+test("the link shows its own cards' receipts once they are charged, and no other payment's", async (context) => {
+  const { visitor, path, payment, job, takeTo, act, owner, provider } = await phoneBooking(context);
+  await visitor.post(`${path}/pay`, await payment(DECLINED_CARD));
+  assert.deepEqual((await visitor.post(`${path}/pay`, await payment())).receipts, []);
+  // The hold has lapsed, so accepting charges the same card afresh.
+  provider.faults.capture.push('decline');
+  await takeTo(job, 'accepted');
+  await act(owner, job, 'refund', { amountCents: 1000, reason: 'Late' });
+  provider.faults.authorize.push('decline');
+  await act(owner, job, 'fees', { label: 'Tire', cents: 2000 });
+  await act(owner, job, 'pay', { method: 'cash', amountCents: 1000 });
+  await act(owner, job, 'pay', await owner.post('/cards', GOOD_CARD));
+
+  assert.deepEqual(
+    (await visitor.get(path)).receipts.map(({ kind, number, totalCents }) => [kind, number, totalCents]),
+    [
+      ['receipt', 'R-1001-1', TOTAL],
+      ['refund_receipt', 'R-1001-2', 1000],
+    ],
+  );
+});
+
+test("a link's receipt has the figures of the full one, and nothing about the person or card", async (context) => {
+  const { visitor, path, payment, job, owner, reload } = await phoneBooking(context, 'accepted');
+  const [receipt] = (await visitor.post(`${path}/pay`, await payment())).receipts;
+  const [{ id, brand, last4 }] = (await reload(job)).payments;
+  const full = await owner.get(`/documents/${id}`);
+
+  for (const key of ['number', 'date', 'lines', 'totals', 'stamp', 'notes'])
+    assert.deepEqual(receipt[key], full[key], key);
+  assert.equal(receipt.customer, null);
+  assert.equal(receipt.facts.find(({ label }) => label === 'Paid by').value, 'Card');
+  assert.match(receipt.html, /R-1001-1[^]*\$433\.00/);
+  for (const secret of ['Caller', '0142', '4711', brand, last4, job.id, id])
+    assert.ok(!JSON.stringify(receipt).includes(secret), secret);
+});

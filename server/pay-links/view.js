@@ -6,6 +6,7 @@ import { quoteRental } from '#domain/quote.js';
 import { zipCentre } from '../geocode/zips.js';
 import { presentQuote } from '../jobs/present.js';
 import { loadJobRecord } from '../jobs/queries.js';
+import { receiptsOfLink } from './receipts.js';
 
 /** A request's quote, or else all that stands invoiced, less its credits. */
 function billOf(job) {
@@ -44,6 +45,7 @@ export async function viewLink(scope, { jobId, expiresAt }, t) {
     dueCents: amountDue(job),
     paymentState,
     paidCents,
+    receipts: receiptsOfLink(job, t),
     payBy,
     terms,
     expiresAt,

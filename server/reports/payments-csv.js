@@ -4,7 +4,7 @@ import { paymentsMoved, signedNet, signedTax } from './revenue.js';
 
 const ORDER = sql`"paidDate", "payments"."at", "jobs"."number", "payments"."position"`;
 
-// A refund stands against the invoice of the payment that it returns.
+// A refund or reversal stands against the invoice of the payment that it undoes.
 const invoiceId = sql`coalesce(
   "payments"."invoiceId",
   (select "invoiceId" from "payments" as "original" where "original"."id" = "payments"."refundOfId")

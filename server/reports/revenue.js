@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 
 // Revenue is payments less refunds, without tax, on the day the money moved. Every report reads it from here.
-const sign = sql`(case when "payments"."kind" = 'refund' then -1 else 1 end)`;
+// A reversal bears the date of the mistaken entry that it cancels, so that no day counts money that never came.
+const sign = sql`(case when "payments"."kind" in ('refund', 'reversal') then -1 else 1 end)`;
 export const signedNet = sql`${sign} * ("payments"."amountCents" - "payments"."taxCents")`;
 export const signedTax = sql`${sign} * "payments"."taxCents"`;
 

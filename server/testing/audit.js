@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { addDays, eachDay } from '#domain/dates.js';
 
 const total = (rows, value) => rows.reduce((sum, row) => sum + value(row), 0);
-const signed = (payment, key) => (payment.kind === 'refund' ? -payment[key] : payment[key]);
+const signed = (payment, key) => (payment.refundOfId ? -payment[key] : payment[key]);
 const isOut = (job) => job.stranded || ['on_site', 'en_route_pick'].includes(job.status);
 const HORIZON_DAYS = 45;
 
@@ -31,6 +31,13 @@ export function shortfalls({ jobs, containers }, today) {
   return short;
 }
 
+const assertNoGaps = (numbers, message) =>
+  assert.deepEqual(
+    numbers.toSorted((one, other) => one - other),
+    numbers.map((_, index) => index + 1),
+    message,
+  );
+
 function auditJob(job, invoices, payments) {
   const moved = payments.filter(({ paidDate }) => paidDate);
   const standing = invoices.filter(({ state }) => state !== 'void');
@@ -56,6 +63,23 @@ function auditJob(job, invoices, payments) {
     assert.ok(
       payment.amountCents > 0 && payment.taxCents >= 0 && payment.taxCents <= payment.amountCents,
       `${label}: amounts`,
+    );
+  }
+  for (const entry of payments.filter(({ method }) => method !== 'card')) {
+    const reversals = payments.filter((one) => one.kind === 'reversal' && one.refundOfId === entry.id);
+    assert.deepEqual(
+      reversals.map((one) => [one.paidDate, one.amountCents]),
+      entry.state === 'void' ? [[entry.paidDate, entry.amountCents]] : [],
+      `${label}: a void entry, and no other, is reversed in full on its own day`,
+    );
+  }
+  const receipts = moved.filter(({ kind }) => kind !== 'reversal').map(({ receiptNumber }) => receiptNumber);
+  assertNoGaps(receipts, `${label}: receipt numbers have no gaps`);
+  if (payments.every(({ step }) => !step)) {
+    assert.equal(
+      total(standing, (one) => one.paidCents),
+      Math.min(job.paidCents, billed('totalCents')),
+      `${label}: invoices show what was paid`,
     );
   }
   for (const { lines, subtotalCents, taxCents, totalCents } of invoices) {
@@ -87,11 +111,7 @@ export function auditBooks({ jobs, invoices, payments }, provider) {
     const numbers = invoices
       .filter(({ number }) => number.startsWith(prefix))
       .map(({ number }) => Number(number.slice(prefix.length)));
-    assert.deepEqual(
-      numbers.sort((one, other) => one - other),
-      numbers.map((_, index) => index + 1),
-      'numbers have no gaps',
-    );
+    assertNoGaps(numbers, 'numbers have no gaps');
   }
   const out = jobs.filter((job) => isOut(job) && job.containerId).map(({ containerId }) => containerId);
   assert.equal(new Set(out).size, out.length, 'a container is on two sites');

@@ -47,6 +47,7 @@ function paramsFor(url, { job, unpaid, size, wasteType, feeType, fleet, photoId,
   return {
     id: ids[url.split('/')[1]],
     feeId: job.fees[0].id,
+    paymentId: job.payments[0].id,
     alertId: job.alerts[0].id,
     token: scene.payToken,
     code: scene.invite.code,
@@ -89,6 +90,7 @@ function inputsFor({ job, day, bookingBody, cardToken, photoId, feeType, driver,
     weight: { pounds: 7000, confirmed: true, ...fromTheRoad },
     fees: { feeTypeId: feeType.id, label: 'Tire', cents: 100, ...fromTheRoad },
     'fees/:feeId': { approve: true },
+    'payments/:paymentId/void': { note: 'Wrong job' },
   };
   return {
     ...Object.fromEntries(

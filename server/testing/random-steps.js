@@ -99,6 +99,15 @@ const JOB_STEPS = {
       return flip ? [world.customer, 'pay', { cardToken: world.cardFor(b) }] : [world.owner, 'pay', cash];
     },
   ],
+  mistake: [
+    4,
+    (job, { payments }) => payments.some((one) => one.jobId === job.id && one.method === 'cash'),
+    async (world, job, { a, b }) => {
+      const { payments } = await world.reload(job);
+      const choices = b % 5 ? payments.filter(({ method }) => method === 'cash') : payments;
+      return [world.owner, `payments/${choices[a % choices.length].id}/void`, {}];
+    },
+  ],
   problem: [
     1,
     (job) => isOpen(job) && job.driverId,
@@ -158,9 +167,11 @@ function bookingRequest(world, { a, b, pick, flip }) {
   return [byPhone ? world.owner : world.customer, '/jobs', world.bookingBody({ ...dates, ...payer })];
 }
 
-async function jobRequest(world, step, { jobs }) {
+async function jobRequest(world, step, books) {
   const [, suits, requestFor] = JOB_STEPS[step.kind];
-  const suited = jobs.filter(suits).sort((one, other) => one.number - other.number);
+  const suited = books.jobs
+    .filter((job) => suits(job, books))
+    .sort((one, other) => one.number - other.number);
   const job = suited[step.pick % suited.length];
   if (!job) return null;
   const [person, action, body] = await requestFor(world, job, step);
