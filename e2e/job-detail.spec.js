@@ -205,7 +205,7 @@ test('the address, pin and instructions can be corrected, and a new zone is pric
   });
 });
 
-test('an admin extends, asks for pickup, then swaps, and the two jobs link to each other', async ({
+test('an admin extends, asks for pickup, then swaps and accepts at once, and the two jobs link to each other', async ({
   hauler,
   openApp,
 }) => {
@@ -221,6 +221,10 @@ test('an admin extends, asks for pickup, then swaps, and the two jobs link to ea
 
   await chooseAction(page, 'Swap for an empty one');
   await confirm(page, /· \$433\.00$/);
+  await tap(page, 'Accept');
+  await expect(sheetOf(page)).toContainText('#1002');
+  await tap(page, 'Accept and charge $433.00');
+  await confirm(page, /^Me/);
   await page.goto(`/app/jobs/${job.id}`);
   await tap(page, /^Swapped by job #1002/);
   await tap(page, /^Replaces job #1001/);

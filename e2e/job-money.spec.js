@@ -54,6 +54,48 @@ test('cancelling a job paid in cash leaves a refund to hand back and record', as
   await expectState(page, 'Refunded');
 });
 
+test('cash entered by mistake is taken back, and is owed again on the same bill', async ({
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'scheduled');
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 33300 });
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'check', amountCents: 10000 });
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Payment entered by mistake');
+  await tap(page, /^\$333\.00 · Cash/, 'radio');
+  await fill(page, 'Note (optional)', 'Meant for another job');
+  await expect(sheetOf(page)).toContainText('Left to pay$333.00');
+  await shoot(page, 'mistake');
+  await expectAccessible(page);
+  await confirm(page, 'Take back $333.00');
+
+  await expectState(page, 'Balance due');
+  await expect(page.getByTestId('timeline')).toContainText(
+    /taken back: entered by mistakeMeant for another job/,
+  );
+  await shown(page, 'Entered by mistake · Cash').scrollIntoViewIfNeeded();
+  await shoot(page, 'mistake-done');
+  expect(await reload(hauler, job)).toMatchObject({ totalCents: 43300, paidCents: 10000, creditNotes: [] });
+  await tap(page, /^Receipt R-1001-1.*Void/);
+  await expect(shown(page, /^This receipt is void/)).toBeVisible();
+  await shoot(page, 'mistake-receipt');
+});
+
+test('cash that was partly handed back is not taken back, and the sheet says why', async ({
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'scheduled');
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 43300 });
+  await hauler.owner.post(`/jobs/${job.id}/refund`, { amountCents: 2000, reason: 'Late' });
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Payment entered by mistake');
+  await expect(sheetOf(page).getByRole('alert')).toContainText(
+    '$20.00 of this payment is recorded as handed back',
+  );
+});
+
 test('a refund says how much goes to the card, and how much to hand back', async ({ hauler, openApp }) => {
   const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
   await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'cash', amountCents: 30000 });

@@ -51,6 +51,30 @@ test('after delivery the link asks only for the balance, and a lost reply charge
   expect(await jobsOf(hauler)).toMatchObject([{ paidCents: 43300, balanceCents: 0 }]);
 });
 
+test('whoever paid through the link finds the receipt there, with no name or card on it', async ({
+  openApp,
+  hauler,
+}) => {
+  const { link } = await linkToPhoneBooking(hauler, 'accepted');
+  const page = await openApp(null, link);
+  await goOn(page, 'Payment', 'Confirm spot');
+  await payWith(page, DECLINED);
+  await expect(page.getByRole('alert')).toContainText('That card was declined.');
+  await payWith(page);
+  await expect(page.getByText('Your receipt')).toBeVisible();
+
+  await page.reload();
+  await tap(page, /^Receipt R-1001-1/);
+  await expect(page.getByText('Total paid')).toBeVisible();
+  await expect(page.getByText(/Pat Caller|4242/)).toHaveCount(0);
+  await shoot(page, 'link-receipt');
+  await expectAccessible(page);
+  await tap(page, 'Share PDF');
+  await expect(page.locator('iframe')).toHaveAttribute('srcdoc', /R-1001-1[^]*\$433\.00/);
+  await tap(page, 'Back');
+  await expect(page.getByText("You're all set")).toBeVisible();
+});
+
 test('an expired link says what to do', async ({ openApp, hauler, server }) => {
   const { link } = await linkToPhoneBooking(hauler, 'accepted');
   await server.advance({ days: 8 });

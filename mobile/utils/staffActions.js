@@ -1,4 +1,4 @@
-import { canDo } from '#domain/job-actions.js';
+import { canDo, standingEntries } from '#domain/job-actions.js';
 import { BEFORE_DROP, movesFor, nextDriverMove, stateOf } from '#domain/job-status.js';
 import { wantsPayLink } from '#domain/pay-link.js';
 
@@ -37,6 +37,7 @@ export const STAFF_ACTIONS = {
   discount: { group: 'money', icon: 'tag', when: can('discount') },
   waive: { group: 'money', icon: 'gift', when: (job) => can('waive-late-days')(job) && job.lateDays > 0 },
   refund: { group: 'money', icon: 'rotate-ccw', when: can('refund') },
+  mistake: { group: 'money', icon: 'delete', when: (job) => standingEntries(job).length > 0 },
   resend: { group: 'money', icon: 'mail', when: (job) => job.invoices?.length > 0 },
   decline: { group: 'end', icon: 'slash', when: canMoveTo('declined') },
   cancel: { group: 'end', icon: 'x-circle', when: canMoveTo('cancelled') },

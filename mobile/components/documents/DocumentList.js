@@ -14,10 +14,22 @@ const LOOK = {
   refund_receipt: { icon: 'rotate-ccw', tone: 'warning' },
 };
 
+export function DocumentRow({ document: { kind, title, number, date, totalCents, stamp }, onPress }) {
+  const format = useFormat();
+  return (
+    <MenuRow
+      {...LOOK[kind]}
+      {...(stamp?.code === 'void' && { icon: 'slash', tone: 'neutral' })}
+      title={`${title} ${number}`}
+      subtitle={[format.money(totalCents), format.monthDay(date), stamp?.label].filter(Boolean).join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
+
 /** A job's invoices, credit notes and receipts. Each row opens its document. */
 export function DocumentList({ job }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const documents = useListDocumentsQuery(job.id);
   const none = (
@@ -30,16 +42,11 @@ export function DocumentList({ job }) {
     <QueryState query={documents} skeleton={<SkeletonCards count={1} />} empty={none}>
       {({ items }) => (
         <Menu>
-          {items.map(({ id, kind, title, number, date, totalCents, stamp }) => (
-            <MenuRow
-              key={id}
-              {...LOOK[kind]}
-              {...(stamp?.code === 'void' && { tone: 'neutral' })}
-              title={`${title} ${number}`}
-              subtitle={[format.money(totalCents), format.monthDay(date), stamp?.label]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => navigation.navigate('Document', { id })}
+          {items.map((one) => (
+            <DocumentRow
+              key={one.id}
+              document={one}
+              onPress={() => navigation.navigate('Document', { id: one.id })}
             />
           ))}
         </Menu>

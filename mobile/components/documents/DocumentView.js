@@ -37,8 +37,8 @@ export function DocumentView({ document }) {
         {photo && <Photo id={photo.id} label={photo.caption} size={120} />}
       </Card>
       <Card>
-        <Party {...customer} />
-        <Divider />
+        {customer && <Party {...customer} />}
+        {customer && <Divider />}
         {facts.map(({ label, value }) => (
           <ValueRow key={label} label={label} value={value} />
         ))}

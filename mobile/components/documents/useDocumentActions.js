@@ -6,15 +6,15 @@ import { toast } from '../../services/toast';
 import { useMailDocumentMutation } from '../../store/endpoints/documents';
 import { sendRequest } from '../../store/request';
 
-/** Gives `share(document)`, which opens the share sheet on its PDF. */
+/** Gives `share(document)`, which opens the share sheet on its PDF. A pay link's receipt brings its own page. */
 export function useShareDocument() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [busy, setBusy] = useState(false);
 
-  async function share({ id, fileName }) {
+  async function share({ id, fileName, html }) {
     setBusy(true);
-    const { data, error } = await dispatch(sendRequest(`/documents/${id}/page`));
+    const { data, error } = html ? { data: { html } } : await dispatch(sendRequest(`/documents/${id}/page`));
     if (error) toast.error(error.message);
     else await sharePdf(fileName, data.html).catch(() => toast.error(t('documents.shareFailed')));
     setBusy(false);

@@ -4,6 +4,7 @@ import { RentalCard } from '../booking/RentalCard';
 import { EmptyState, Screen } from '../common';
 import { PinMap } from '../map';
 import { Button, Notice, Text } from '../ui';
+import { LinkReceipts } from './LinkReceipts';
 
 const LOOKS = {
   processing: { icon: 'clock', tone: 'info' },
@@ -21,7 +22,7 @@ function outcomeOf({ paymentState, dueCents, state }) {
 }
 
 /** Where the order stands when the link has nothing more to ask. */
-export function LinkOutcome({ link, testPayments, onBack, onMovePin, onRefresh }) {
+export function LinkOutcome({ link, testPayments, onBack, onMovePin, onOpenReceipt, onRefresh }) {
   const { t } = useTranslation();
   const format = useFormat();
   const outcome = outcomeOf(link);
@@ -41,6 +42,7 @@ export function LinkOutcome({ link, testPayments, onBack, onMovePin, onRefresh }
       {testPayments && LOOKS[outcome].tone === 'success' && (
         <Notice tone="warning" icon="info" title={t('payment.test')} />
       )}
+      <LinkReceipts receipts={link.receipts} onOpen={onOpenReceipt} />
       {outcome !== 'cancelled' && (
         <RentalCard
           rental={link}

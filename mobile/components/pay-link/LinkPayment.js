@@ -9,8 +9,9 @@ import { TimeLeft } from '../booking/TimeLeft';
 import { Screen } from '../common';
 import { CardChooser, PriceLines, useCardChoice } from '../payment';
 import { Button, Notice, Section, Text, ValueRow } from '../ui';
+import { LinkReceipts } from './LinkReceipts';
 
-export function LinkPayment({ token, link, onBack, onLapse }) {
+export function LinkPayment({ token, link, onBack, onLapse, onOpenReceipt }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const card = useCardChoice({ saved: false, url: `/pay-links/${token}/cards` });
@@ -56,6 +57,7 @@ export function LinkPayment({ token, link, onBack, onLapse }) {
           </>
         )}
       </RentalCard>
+      <LinkReceipts receipts={link.receipts} onOpen={onOpenReceipt} />
       <FreeCancellation until={link.freeCancelUntil} feeCents={prices.lateCancelFeeCents} />
       {link.state === 'open' && (
         <RentalTerms prices={prices} terms={terms?.text} bannedItems={terms?.bannedItems} />

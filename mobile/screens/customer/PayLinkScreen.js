@@ -5,11 +5,12 @@ import { EmptyState, QueryState, Screen } from '../../components/common';
 import { LinkOutcome } from '../../components/pay-link/LinkOutcome';
 import { LinkPayment } from '../../components/pay-link/LinkPayment';
 import { LinkPin } from '../../components/pay-link/LinkPin';
+import { LinkReceipt } from '../../components/pay-link/LinkReceipts';
 import { useSession } from '../../hooks';
 import { useGetPayLinkQuery } from '../../store/endpoints/payLinks';
 import { useGetConfigQuery } from '../../store/endpoints/session';
 
-/** One job, for a phone customer with no account: confirm the pin, then pay. */
+/** One job, for a phone customer with no account: confirm the pin, pay, and see the receipt. */
 export default function PayLinkScreen({ route }) {
   const { t } = useTranslation();
   const { token } = route.params;
@@ -50,19 +51,33 @@ export default function PayLinkScreen({ route }) {
 
 function OpenLink({ token, link, config, onBack, onRefresh }) {
   const payable = config.cards && link.dueCents > 0 && link.paymentState !== 'processing';
-  const [placing, setPlacing] = useState(Boolean(link.pin) && (link.dueCents > 0 || isApproximate(link.pin)));
+  // Whoever has paid here has already been asked for the pin.
+  const asksForPin = link.receipts.length === 0 && link.pin && (link.dueCents > 0 || isApproximate(link.pin));
+  const [placing, setPlacing] = useState(Boolean(asksForPin));
+  const [receiptNumber, openReceipt] = useState(null);
+  const receipt = link.receipts.find(({ number }) => number === receiptNumber);
   const movePin = link.pin ? () => setPlacing(true) : undefined;
 
+  if (receipt) return <LinkReceipt receipt={receipt} onBack={() => openReceipt(null)} />;
   if (placing && link.pin)
     return <LinkPin token={token} link={link} onBack={onBack} onDone={() => setPlacing(false)} />;
   if (payable)
-    return <LinkPayment token={token} link={link} onBack={movePin ?? onBack} onLapse={onRefresh} />;
+    return (
+      <LinkPayment
+        token={token}
+        link={link}
+        onBack={movePin ?? onBack}
+        onLapse={onRefresh}
+        onOpenReceipt={openReceipt}
+      />
+    );
   return (
     <LinkOutcome
       link={link}
       testPayments={config.testPayments}
       onBack={onBack}
       onMovePin={movePin}
+      onOpenReceipt={openReceipt}
       onRefresh={onRefresh}
     />
   );

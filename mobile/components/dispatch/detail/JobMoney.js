@@ -58,9 +58,11 @@ function PaymentLine({ payment: { kind, state, method, brand, last4, test, amoun
           {[format.dateTime(at), test && t('dispatch.money.test')].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <Text variant="label" color={state === 'paid' ? 'text' : 'quiet'}>
+      <Text variant="label" color={state === 'paid' ? 'text' : 'quiet'} style={state === 'void' && STRUCK}>
         {format.money(refund ? -amountCents : amountCents)}
       </Text>
     </Row>
   );
 }
+
+const STRUCK = { textDecorationLine: 'line-through' };

@@ -8,6 +8,7 @@ import { AcceptSheet, DeclineSheet } from './AnswerSheets';
 import { ContainerSheet, DriverSheet } from './AssignSheets';
 import { ApproveFeeSheet, FeeSheet, WaiveSheet, WeightSheet } from './ChargeSheets';
 import { DetailsSheet } from './DetailsSheet';
+import { MistakeSheet } from './MistakeSheet';
 import { DiscountSheet, PaymentSheet, RefundSheet } from './MoneySheets';
 import { PayLinkSheet } from './PayLinkSheet';
 import { RescheduleSheet } from './RescheduleSheet';
@@ -28,6 +29,7 @@ const SHEETS = {
   card: PaySheet,
   payLink: PayLinkSheet,
   refund: RefundSheet,
+  mistake: MistakeSheet,
   discount: DiscountSheet,
   fee: FeeSheet,
   approveFee: ApproveFeeSheet,
