@@ -55,3 +55,8 @@ export async function redeemCode({ db, clock }, { contact, code }) {
     .executeTakeFirst();
   if (!numDeletedRows) throw refusal('code_expired');
 }
+
+export async function forgetContact(db, contact) {
+  await db.deleteFrom('signInCodes').where('contact', '=', contact).execute();
+  await codesForContact.forget(db, contact);
+}

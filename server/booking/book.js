@@ -8,6 +8,7 @@ import {
   findCustomer,
   findNamedCustomer,
   namedCustomerRecord,
+  noteContactPhone,
   ownCustomerRecord,
 } from '../customers/records.js';
 import { zipCentre } from '../geocode/zips.js';
@@ -50,6 +51,7 @@ export async function placeJob(work, request, { rental, customer, card, swapOfId
   }
   const contactPhone = request.contactPhone ?? customer.phone;
   if (!contactPhone) throw new Refusal('phone_invalid', { field: 'contactPhone' });
+  await noteContactPhone(work, customer, contactPhone);
 
   const { sizeId, wasteTypeId, address, lat, lng, pinSource, instructions, dropDate, pickupDate } = request;
   const { zip, zoneId, prices, freeCancelUntil } = rental;

@@ -201,3 +201,15 @@ test("a business never sees or changes another's record of the same person", asy
   for (const person of [customer, driver])
     assert.equal((await person.refused('GET', '/customers')).status, 404);
 });
+
+test('a customer who signed in by email is found by the phones on their bookings', async (context) => {
+  const { owner, customer, book } = await createHauler(await startServer(context));
+  const job = await book({ contactPhone: '512-555-0161' });
+  await owner.post(`/jobs/${job.id}/details`, { contactPhone: '737-555-0162' });
+  await customer.patch('/me', { name: 'Casey Renamed' });
+  const found = async (q) =>
+    (await owner.get(`/customers?q=${encodeURIComponent(q)}`)).items.map(({ id }) => id);
+  for (const q of ['(512) 555-0161', '555-0161', '0162', '737', 'casey 0161'])
+    assert.deepEqual(await found(q), [customer.user.id], q);
+  assert.deepEqual(await found('0163'), []);
+});

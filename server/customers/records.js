@@ -6,7 +6,12 @@ import { reindex } from '../search/terms.js';
 export const recordsOf = ({ db, business }) =>
   db.selectFrom('customers').selectAll().where('businessId', '=', business.id);
 
-export const customerSearchText = ({ name, phone, email }) => searchableText(name, phone, email);
+const MAX_CONTACT_PHONES = 10;
+
+const contactPhonesOf = ({ contactPhones }) => (contactPhones ? contactPhones.split(' ') : []);
+
+export const customerSearchText = (record) =>
+  searchableText(record.name, record.phone, record.email, ...contactPhonesOf(record));
 
 export const findCustomer = (scope, id) => recordsOf(scope).where('id', '=', id).executeTakeFirst();
 
@@ -38,6 +43,13 @@ export async function editRecord({ db }, record, changes) {
     .where('id', '=', record.id)
     .execute();
   await reindex(db, 'customers', { ...record, ...columns }, record.searchText);
+}
+
+/** Lets staff find a customer by a phone given on a booking. It proves nothing, so it links no records. */
+export async function noteContactPhone(work, record, phone) {
+  const known = contactPhonesOf(record);
+  if (phone === record.phone || known.includes(phone)) return;
+  await editRecord(work, record, { contactPhones: [phone, ...known].slice(0, MAX_CONTACT_PHONES).join(' ') });
 }
 
 /** The record of someone who books for themselves. */

@@ -41,6 +41,7 @@ for (const sample of readdirSync(SAMPLES)) {
     );
     assert.match(await owner.get(`/photos/${jobs[0].events.find(({ photoId }) => photoId).photoId}`), /./);
     assert.equal((await owner.get('/jobs?q=pat')).items.length, 1);
+    assert.equal((await owner.get('/customers?q=casey+5550100')).items.length, 1);
     const accepted = await owner.post(`/jobs/${jobs.at(-1).id}/status`, { status: 'accepted' });
     assert.match(accepted.invoices[0].number, /5$/);
   });

@@ -16,6 +16,7 @@ import { checkPin, recordWaiver } from '../booking/book.js';
 import { calendarFor, enforceDates } from '../booking/calendar.js';
 import { loadHolds } from '../booking/holds.js';
 import { locate } from '../booking/price.js';
+import { findCustomer, noteContactPhone } from '../customers/records.js';
 import { zipCentre, zipOf } from '../geocode/zips.js';
 import { notify } from '../notifications/notify.js';
 import { reserveContainer } from './reservations.js';
@@ -117,6 +118,8 @@ export async function correctDetails(work, job, details) {
   Object.assign(job, hasNewPin && { pinSource: 'plain_map' }, details);
   if (details.address && (await zipOf(details.address)) !== job.zip)
     await moveToZip(work, job, details.address, hasNewPin);
+  if (details.contactPhone)
+    await noteContactPhone(work, await findCustomer(work, job.customerId), details.contactPhone);
   await checkPin(work, job);
   recordEvent(work, job, 'details_changed');
   await notify(work, job, 'driver', 'stop_changed');

@@ -24,6 +24,16 @@ export async function queueMail(work, { email, language }, { job, audience, kind
   await work.schedule('notice.mail', { businessId: work.business.id, email, language, kind, params, path });
 }
 
+/** Drops the notices that are still waiting to be mailed to an address, or about any of these jobs. */
+export async function dropQueuedMail(work, address, jobs) {
+  const jobIds = new Set(jobs.map(({ id }) => id));
+  const queued = await work.db.selectFrom('tasks').selectAll().where('kind', '=', 'notice.mail').execute();
+  for (const { key, payload } of queued) {
+    const { email, path } = JSON.parse(payload);
+    if (email === address || jobIds.has(path?.split('/')[1])) await work.unschedule(key);
+  }
+}
+
 async function sendPush({ db, adapters }, { id }) {
   const notice = await db
     .selectFrom('notifications')

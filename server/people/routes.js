@@ -2,7 +2,9 @@ import { STAFF } from '#domain/roles.js';
 import { driverParams, driversQuery, profileChanges } from '#domain/schemas/accounts.js';
 import { contactProof } from '#domain/schemas/auth.js';
 import { redeemCode } from '../auth/codes.js';
+import { defineCardForgetting } from '../billing/forget-cards.js';
 import { businessesOf, businessView } from '../businesses/business.js';
+import { defineReplyScrubbing } from '../platform/scrub-replies.js';
 import { transact } from '../platform/work.js';
 import { deleteAccount } from './deletion.js';
 import { listDrivers } from './drivers.js';
@@ -10,6 +12,8 @@ import { addContact, changeProfile, loadUser, userView } from './profile.js';
 import { removeFromCrew } from './removal.js';
 
 export default async function peopleRoutes(app) {
+  defineCardForgetting(app);
+  defineReplyScrubbing(app);
   const signedIn = { access: 'user' };
   const staff = { access: STAFF };
 

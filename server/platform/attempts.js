@@ -41,6 +41,7 @@ export function attemptLimit({ code, max, minutes }) {
         .where('key', '=', keyOf(subject))
         .execute();
     },
+    forget: (db, subject) => db.deleteFrom('attempts').where('key', '=', keyOf(subject)).execute(),
     async refuseIfSpent(db, subject, now) {
       const row = await db
         .selectFrom('attempts')
