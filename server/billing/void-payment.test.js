@@ -114,7 +114,7 @@ test('only the invoices that it paid fall due, and the card on file is not charg
   );
 });
 
-test('on a cancelled job it ends the refund that seemed due, with no cent of tax left over', async (t) => {
+test('on a cancelled job it ends the refund that seemed due, and leaves no revenue', async (t) => {
   for (const cents of [7, 3333, 20000]) {
     const { owner, job, move, pay, payByCard, takeBack } = await unpaidJob(t);
     const entry = await pay(cents);
@@ -127,6 +127,15 @@ test('on a cancelled job it ends the refund that seemed due, with no cent of tax
   const entry = await pay(TOTAL);
   await move(owner, job, 'cancelled');
   assert.equal((await takeBack(entry)).paymentState, 'none');
+});
+
+test('where the other payments settle the bill, the tax collected is the tax invoiced', async (t) => {
+  const { owner, job, act, pay, takeBack } = await unpaidJob(t);
+  // Their shares of tax are 762, 83 and 2455, and the discount leaves 3218 on the bill.
+  const [, entry] = [await pay(10000), await pay(1082), await pay(32218)];
+  await act(owner, job, 'discount', { cents: 1000, reason: 'Neighbour' });
+  assert.equal((await takeBack(entry)).paymentState, 'paid');
+  assert.equal((await owner.get('/analytics')).revenueCents, 39000);
 });
 
 test('a card payment, a refund, and an entry that has been refunded from are refused', async (t) => {
