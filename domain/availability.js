@@ -25,6 +25,10 @@ export function freeCounter(containerCount, jobs, today) {
 
 const overlap = (one, other) => one.from <= other.to && other.from <= one.to;
 
+/** Whether a job's days are clear of those of all these others. */
+export const isClearOf = (job, others, today) =>
+  !others.some((other) => overlap(holdOf(other, today), holdOf(job, today)));
+
 /** The undelivered jobs of one size that are booked for a day with more holds than containers. */
 export function jobsAtRisk(containerCount, jobs, today) {
   const freeOn = freeCounter(containerCount, jobs, today);

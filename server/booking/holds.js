@@ -1,4 +1,4 @@
-import { freeCounter } from '#domain/availability.js';
+import { freeCounter, isClearOf } from '#domain/availability.js';
 import { precompile } from '../db/precompile.js';
 import { HOLDING } from '../jobs/queries.js';
 
@@ -15,17 +15,34 @@ function bySize(build) {
   };
 }
 
-const selectHolders = bySize((db) =>
+const holders = (db) =>
   db
     .selectFrom('jobs')
     .select(['id', 'number', 'customerName', 'sizeId', 'containerId', 'status', 'stranded'])
     .select(['dropDate', 'pickupDate', 'pickupRequestedDate', 'swapDate'])
-    .where(HOLDING),
+    .where(HOLDING);
+
+const selectHolders = bySize(holders);
+
+const inService = (db) =>
+  db.selectFrom('containers').select(['id', 'sizeId']).where('manualState', 'is', null);
+
+const selectInService = bySize((db) => inService(db).orderBy('code'));
+
+const ofJobsSize = (query, slot) =>
+  query.where('businessId', '=', slot('businessId')).where('sizeId', '=', slot('sizeId'));
+const selectOwnContainer = precompile((db, slot) =>
+  ofJobsSize(inService(db), slot).where('id', '=', slot('containerId')),
+);
+const selectSharers = precompile((db, slot) =>
+  ofJobsSize(holders(db), slot).where('containerId', '=', slot('containerId')).where('id', '<>', slot('id')),
 );
 
-const selectInService = bySize((db) =>
-  db.selectFrom('containers').select(['id', 'sizeId']).where('manualState', 'is', null).orderBy('code'),
-);
+/** Whether the container that a job names is in service and free for all its days. Reads no other container's jobs. */
+export async function canKeepContainer({ db, today }, job) {
+  if (!job.containerId || (await selectOwnContainer(db, job)).length === 0) return false;
+  return isClearOf(job, await selectSharers(db, job), today);
+}
 
 /**
  * What holds a container now, of every size unless some are named. `jobs` are all of them, and
@@ -39,8 +56,8 @@ export async function loadHolds({ db, business, today }, ...sizeIds) {
     jobs,
     ofSize(sizeId, exceptJobId) {
       const containerIds = containers.filter((one) => one.sizeId === sizeId).map(({ id }) => id);
-      const holders = jobs.filter((job) => job.sizeId === sizeId && job.id !== exceptJobId);
-      return { containerIds, jobs: holders, freeOn: freeCounter(containerIds.length, holders, today) };
+      const others = jobs.filter((job) => job.sizeId === sizeId && job.id !== exceptJobId);
+      return { containerIds, jobs: others, freeOn: freeCounter(containerIds.length, others, today) };
     },
   };
 }

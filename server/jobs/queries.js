@@ -54,7 +54,7 @@ const selectLinked = (column) =>
       .select(['jobs.id', 'number', 'status', 'dropDate', 'containers.code as containerCode'])
       .where(`jobs.${column}`, '=', slot('id'))
       .orderBy('number', 'desc')
-      .limit(1),
+      .limit(sql.lit(1)),
   );
 
 const selectReplaced = selectLinked('id');

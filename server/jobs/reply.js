@@ -9,10 +9,11 @@ import { findVisibleJob } from './queries.js';
 import { asOpened, openedJobs } from './store.js';
 
 /** The job as the caller may see it now, or undefined. */
-export async function viewJob(request, id) {
-  const scope = await request.read();
+export async function viewJob(request, id, within) {
+  const { actor, t } = request;
+  const scope = within ? { ...within, actor } : await request.read();
   const job = await findVisibleJob(scope, id);
-  return job && presentJob(job, { role: request.actor.role, t: request.t, today: scope.today });
+  return job && presentJob(job, { role: actor.role, t, today: scope.today });
 }
 
 function linesOfChange(job) {
@@ -73,12 +74,23 @@ function commit(request, change) {
     const unsettled = openedJobs(work).filter(({ payments }) => payments.some(({ step }) => step));
     return { id, kept, unsettledIds: unsettled.map((job) => job.id) };
   };
-  const finish = async ({ id, kept, unsettledIds }) => {
+  const replyWithin = async (scope, id) => (await viewJob(request, id, scope)) ?? { id, removed: true };
+  const replyNow = (work, { id, kept, unsettledIds }) =>
+    kept || unsettledIds.length > 0 ? undefined : replyWithin(work, id);
+
+  async function finish({ id, kept, unsettledIds }, keep) {
     if (kept) throw conflict(kept.code, { ...kept, details: { kept: true } });
-    for (const jobId of unsettledIds) await settleJob(request.server, jobId);
-    return (await viewJob(request, id)) ?? { id, removed: true };
-  };
-  return request.write(write, { finish });
+    let reply;
+    async function keepReply(scope) {
+      reply = await replyWithin(scope, id);
+      await keep(scope.db, reply);
+    }
+    for (const jobId of unsettledIds)
+      await settleJob(request.server, jobId, jobId === unsettledIds.at(-1) ? keepReply : undefined);
+    if (!reply) await keepReply(await request.read());
+    return reply;
+  }
+  return request.write(write, { replyNow, finish });
 }
 
 /** Runs `change(work)`, which gives a saved job; finishes its payments; and replies with the job. */

@@ -1,6 +1,6 @@
 import { planReservations } from '#domain/availability.js';
 import { Refusal } from '#domain/refusal.js';
-import { loadHolds } from '../booking/holds.js';
+import { canKeepContainer, loadHolds } from '../booking/holds.js';
 import { openJob, saveJob } from './store.js';
 
 /**
@@ -9,6 +9,8 @@ import { openJob, saveJob } from './store.js';
  * The caller saves `job`.
  */
 export async function reserveContainer(work, job, containerId) {
+  if ((containerId ?? job.containerId) === job.containerId && (await canKeepContainer(work, job)))
+    return true;
   const { containerIds, jobs } = (await loadHolds(work, job.sizeId)).ofSize(job.sizeId, job.id);
   const plan = planReservations({
     containerIds,

@@ -6,6 +6,7 @@ import { billed, paidCents, paymentStateOf } from '#domain/ledger.js';
 import { quoteRental } from '#domain/quote.js';
 import { notFound } from '#domain/refusal.js';
 import { searchableText } from '#domain/text.js';
+import { insertRow, updateRow } from '../db/rows.js';
 import { reindex } from '../search/terms.js';
 import { loadJobRecord } from './queries.js';
 import { syncTimers, timersOf } from './timers.js';
@@ -45,13 +46,13 @@ export const openedJobs = (work) => [...jobsOpenIn(work).values()];
 export const asOpened = (item) => firstSeen.get(item);
 
 function rowOf(job) {
-  const columns = Object.entries(job).filter(([name]) => !NOT_COLUMNS.has(name));
-  return Object.fromEntries(
-    columns.map(([name, value]) => [
-      name,
-      value && typeof value === 'object' ? JSON.stringify(value) : value,
-    ]),
-  );
+  const row = {};
+  for (const name of Object.keys(job)) {
+    const value = job[name];
+    if (!NOT_COLUMNS.has(name))
+      row[name] = value && typeof value === 'object' ? JSON.stringify(value) : value;
+  }
+  return row;
 }
 
 export async function openJob(work, id) {
@@ -97,10 +98,10 @@ function derivedColumns(job, { now, today }) {
 }
 
 async function writeRow(db, table, row, before) {
-  if (!before) return db.insertInto(table).values(row).execute();
-  const changes = Object.entries(row).filter(([name, value]) => value !== before[name]);
-  if (changes.length === 0) return undefined;
-  return db.updateTable(table).set(Object.fromEntries(changes)).where('id', '=', row.id).execute();
+  if (!before) return insertRow(db, table, row);
+  const changed = Object.keys(row).filter((name) => row[name] !== before[name]);
+  if (changed.length === 0) return undefined;
+  return updateRow(db, table, row.id, Object.fromEntries(changed.map((name) => [name, row[name]])));
 }
 
 function announce(work, job, before = {}) {
@@ -139,13 +140,13 @@ export async function saveJob(work, job, changes) {
 /** Corrects who a finished job was for, without loading all that belongs to it. `row` is its row in jobs. */
 export async function relabelJob({ db }, row, changes) {
   const columns = { ...changes, searchText: jobSearchText({ ...row, ...changes }), version: row.version + 1 };
-  await db.updateTable('jobs').set(columns).where('id', '=', row.id).execute();
+  await updateRow(db, 'jobs', row.id, columns);
   await reindex(db, 'jobs', { ...row, ...columns }, row.searchText);
 }
 
 /** The next of a business's numbers. A refused change rolls it back, so they run without gaps. */
 export async function nextNumber({ db, business }, counter) {
   business[counter] += 1;
-  await db.updateTable('businesses').set(counter, business[counter]).where('id', '=', business.id).execute();
+  await updateRow(db, 'businesses', business.id, { [counter]: business[counter] });
   return business[counter];
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { STAFF } from '#domain/roles.js';
+import { precompile } from '../db/precompile.js';
+import { insertRow } from '../db/rows.js';
 import { queueMail, queuePush } from './delivery.js';
 import { MAILED_KINDS, toggleOf } from './kinds.js';
 
@@ -8,30 +11,38 @@ const TRIM_EVERY = 100;
 
 const toldIn = new WeakMap();
 
-/** A customer whom staff entered has no account, so they are a recipient with no `userId`. */
-function recipientsOf({ db, business }, job, audience, kind) {
-  const settings = ['users.id as userId', 'language', `${toggleOf(kind)} as wanted`];
-  if (audience === 'customer') {
-    return db
-      .selectFrom('customers')
-      .leftJoin('users', 'users.id', 'customers.userId')
-      .select(({ fn }) => [...settings, fn.coalesce('customers.email', 'users.email').as('email')])
-      .where('businessId', '=', business.id)
-      .where('customers.id', '=', job.customerId)
-      .execute();
-  }
-  if (audience === 'driver' && !job.driverId) return [];
-  return db
+const SETTINGS = ['users.id as userId', 'language', 'notifyJobs', 'notifyPayments', 'notifyReminders'];
+
+const membersOf = (db, slot) =>
+  db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select([...settings, 'email'])
-    .where('businessId', '=', business.id)
-    .where('status', '=', 'active')
-    .where((member) =>
-      audience === 'driver' ? member('userId', '=', job.driverId) : member('role', 'in', STAFF),
-    )
-    .execute();
-}
+    .select([...SETTINGS, 'email'])
+    .where('businessId', '=', slot('businessId'))
+    .where('status', '=', 'active');
+
+/** Each audience as a query of a job. A customer whom staff entered has no account, and so no `userId`. */
+const RECIPIENTS = {
+  customer: precompile((db, slot) =>
+    db
+      .selectFrom('customers')
+      .leftJoin('users', 'users.id', 'customers.userId')
+      .select(({ fn }) => [...SETTINGS, fn.coalesce('customers.email', 'users.email').as('email')])
+      .where('businessId', '=', slot('businessId'))
+      .where('customers.id', '=', slot('customerId')),
+  ),
+  driver: precompile((db, slot) => membersOf(db, slot).where('userId', '=', slot('driverId'))),
+  staff: precompile((db, slot) => membersOf(db, slot).where('role', 'in', STAFF)),
+};
+
+const inboxOf = (query, valueOf) =>
+  query.where('userId', '=', valueOf('userId')).where('businessId', '=', valueOf('businessId'));
+
+const selectNewest = precompile((db, slot) =>
+  inboxOf(db.selectFrom('notifications').select('position'), slot)
+    .orderBy('position', 'desc')
+    .limit(sql.lit(1)),
+);
 
 /** An owner who drives is both staff and driver, and needs telling only once. */
 function isRepeat({ db }, ...news) {
@@ -42,19 +53,13 @@ function isRepeat({ db }, ...news) {
   return repeat;
 }
 
-async function addToInbox({ db, business, now }, notice) {
-  const theirs = (query) => query.where('userId', '=', notice.userId).where('businessId', '=', business.id);
-  const newest = await theirs(db.selectFrom('notifications').select('position'))
-    .orderBy('position', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+async function addToInbox({ db, business, now }, fields) {
+  const notice = { ...fields, businessId: business.id, at: now };
+  const [newest] = await selectNewest(db, notice);
   const position = (newest?.position ?? 0) + 1;
-  await db
-    .insertInto('notifications')
-    .values({ ...notice, businessId: business.id, position, at: now })
-    .execute();
+  await insertRow(db, 'notifications', { ...notice, position });
   if (position % TRIM_EVERY === 0) {
-    await theirs(db.deleteFrom('notifications'))
+    await inboxOf(db.deleteFrom('notifications'), (name) => notice[name])
       .where('position', '<=', position - KEPT_FOR_EACH)
       .execute();
   }
@@ -66,11 +71,12 @@ async function addToInbox({ db, business, now }, notice) {
  * Someone who has switched this kind off gets no push, banner or mail, and finds it in their list already read.
  */
 export async function notify(work, job, audience, kind, params) {
+  if (audience === 'driver' && !job.driverId) return;
   const words = { number: job.number, ...params };
-  for (const recipient of await recipientsOf(work, job, audience, kind)) {
+  for (const recipient of await RECIPIENTS[audience](work.db, job)) {
     const { userId } = recipient;
     if ((userId && userId === work.actor?.userId) || isRepeat(work, userId, kind, words)) continue;
-    const wanted = recipient.wanted !== 0;
+    const wanted = recipient[toggleOf(kind)] !== 0;
     if (wanted && MAILED_KINDS.has(kind))
       await queueMail(work, recipient, { job, audience, kind, params: words });
     if (!userId) continue;

@@ -1,19 +1,23 @@
 import { instantAfter, MINUTE_MS } from '#domain/dates.js';
+import { precompile } from '../db/precompile.js';
 
 const POLL_MS = 1000;
 const LEASE_MS = MINUTE_MS;
 const BATCH = 20;
 const retryDelayMs = (tries) => Math.min(2 ** tries * 1000, 30 * MINUTE_MS);
 
-/** Saves a task. One with the same key is replaced. */
-export function saveTask(db, { key, kind, payload, dueAt }) {
-  const task = { kind, payload: JSON.stringify(payload), dueAt, tries: 0 };
+const upsertTask = precompile((db, slot) => {
+  const task = { kind: slot('kind'), payload: slot('payload'), dueAt: slot('dueAt'), tries: 0 };
   return db
     .insertInto('tasks')
-    .values({ key, ...task })
-    .onConflict((existing) => existing.column('key').doUpdateSet(task))
-    .execute();
-}
+    .values({ key: slot('key'), ...task })
+    .onConflict((existing) => existing.column('key').doUpdateSet(task));
+});
+
+/** Saves `{key, kind, payload, dueAt}`. A task with the same key is replaced. */
+export const saveTask = (db, task) => upsertTask(db, { ...task, payload: JSON.stringify(task.payload) });
+
+export const deleteTask = precompile((db, slot) => db.deleteFrom('tasks').where('key', '=', slot('key')));
 
 /**
  * Timed and retried work. A handler that throws runs again later, and one that a crash cut short runs again

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn } from '#domain/business-time.js';
 import { loadBusiness } from './business.js';
-import { saveTask } from './tasks.js';
+import { deleteTask, saveTask } from './tasks.js';
 
 async function openScope(app, db, { businessId, actor = null }, options) {
   const business = businessId ? await loadBusiness(db, businessId, options) : null;
@@ -33,7 +33,7 @@ export async function transact(app, scope, change) {
     work.emit = (event) => events.set(JSON.stringify(event), { businessId: scope.businessId, ...event });
     work.schedule = (kind, payload, { dueAt = work.now, key = randomUUID() } = {}) =>
       saveTask(db, { key, kind, payload, dueAt });
-    work.unschedule = (key) => db.deleteFrom('tasks').where('key', '=', key).execute();
+    work.unschedule = (key) => deleteTask(db, { key });
     const outcome = await change(work);
     await app.bus.beforeCommit(db, [...events.values()]);
     return outcome;
