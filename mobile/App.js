@@ -2,13 +2,14 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common';
 import { iconFont } from './components/ui/Icon';
 import { KeyboardRoot } from './components/ui/Keyboard';
 import { Toasts } from './components/ui/Toasts';
+import { Translated } from './localization/useTranslation';
 import { pathOfLink } from './navigation/links';
 import { RootNavigator } from './navigation/RootNavigator';
 import { openingLink, watchLinks } from './services/incomingLinks';
@@ -24,15 +25,17 @@ export default function App() {
   return (
     <Provider store={store}>
       <Themed>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardRoot>
-            <StatusBar style="light" />
-            <ErrorBoundary>
-              <RootNavigator />
-            </ErrorBoundary>
-            <Toasts />
-          </KeyboardRoot>
-        </SafeAreaProvider>
+        <Translated>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardRoot>
+              <StatusBar style="light" />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <Toasts />
+            </KeyboardRoot>
+          </SafeAreaProvider>
+        </Translated>
       </Themed>
     </Provider>
   );
@@ -43,19 +46,21 @@ function useStartup() {
   const [store, setStore] = useState(null);
 
   useEffect(() => {
-    // Icons are decoration: the app starts without waiting for their font.
-    loadAsync(iconFont).catch(console.warn);
-    const starting = Promise.all([openStore(), openingLink()]).then(([opened, url]) => {
-      const follow = (link) => {
-        const path = pathOfLink(link);
-        if (path && path !== 'sign-in') opened.store.dispatch(nextPathSet(path));
-      };
-      follow(url);
-      const stopFollowing = watchLinks(follow);
-      setStore(opened.store);
-      SplashScreen.hideAsync();
-      return [stopFollowing, opened.close];
-    });
+    // A browser redraws the icons when their font arrives. A phone has it on disk, and would not.
+    const font = loadAsync(iconFont).catch(console.warn);
+    const starting = Promise.all([openStore(), openingLink(), Platform.OS !== 'web' && font]).then(
+      ([opened, url]) => {
+        const follow = (link) => {
+          const path = pathOfLink(link);
+          if (path && path !== 'sign-in') opened.store.dispatch(nextPathSet(path));
+        };
+        follow(url);
+        const stopFollowing = watchLinks(follow);
+        setStore(opened.store);
+        SplashScreen.hideAsync();
+        return [stopFollowing, opened.close];
+      },
+    );
     return () => void starting.then((stops) => stops.forEach((stop) => stop()));
   }, []);
 

@@ -30,14 +30,6 @@ const UNUSED = [
       /AsYouType|PhoneNumberMatcher|(find|search)(Phone)?Numbers|formatIncomplete|PhoneNumberLength|is\w+PhoneNumber/,
   },
   {
-    library: 'react-i18next',
-    parts: inside(
-      'dist/es',
-      'Trans.js TransWithoutContext.js IcuTrans.js IcuTransWithoutContext.js useSSR.js withSSR.js',
-    ),
-    names: /\b((Icu)?Trans(WithoutContext)?|(use|with)SSR)\b/,
-  },
-  {
     // Asked for only to draw a logo inside a QR code.
     library: 'react-native-svg',
     on: PHONES,

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { get, set as setPath, useForm as useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { refusalText } from '#domain/refusal.js';
 import { check } from '#domain/schemas/common.js';
+import { useTranslation } from '../localization/useTranslation';
 import { haptics } from '../services/haptics';
 
 /**

@@ -1,9 +1,8 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '#domain/localization/index.js';
+import { useTranslation } from '../localization/useTranslation';
 import { formatsFor } from '../utils/format';
 
+const FORMATS = Object.fromEntries(LANGUAGES.map((language) => [language, formatsFor(language)]));
+
 /** Formatters for money, phones, days and times in the current language. */
-export function useFormat() {
-  const { language } = useTranslation().i18n;
-  return useMemo(() => formatsFor(language), [language]);
-}
+export const useFormat = () => FORMATS[useTranslation().language];

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../localization/useTranslation';
 import { toast } from '../services/toast';
 import { useCreateInviteMutation } from '../store/endpoints/people';
 import { useSession } from './useSession';

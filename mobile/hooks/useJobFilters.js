@@ -10,8 +10,9 @@ function openingFilters({ state = 'open', view, driverId, zoneId } = {}) {
 /** The jobs list's filters, and the `query` for them. They start again whenever a link brings new `params`. */
 export function useJobFilters(params) {
   const [saved, setSaved] = useState({ params, filters: openingFilters(params) });
-  const filters = saved.params === params ? saved.filters : openingFilters(params);
-  const change = (changes) => setSaved({ params, filters: { ...filters, ...changes } });
+  const filtersIn = (state) => (state.params === params ? state.filters : openingFilters(params));
+  const filters = filtersIn(saved);
+  const change = (changes) => setSaved((last) => ({ params, filters: { ...filtersIn(last), ...changes } }));
 
   const { tab, view, typed, ...narrowing } = filters;
   const settled = useDebounced(typed.trim());

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useTranslation } from '../localization/useTranslation';
 import { push } from '../services/push';
 import { keepSocketOpen } from '../services/socket';
 import { createLiveUpdates } from '../store/liveUpdates';
@@ -13,7 +13,7 @@ import { useOnline, useSession } from './useSession';
 export function useLiveUpdates() {
   const dispatch = useDispatch();
   const { token, businessId, user } = useSession();
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const online = useOnline();
   const openNotice = useOpenNotice();
 

@@ -1,5 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../localization/useTranslation';
 import { shareText } from '../services/share';
 import { toast } from '../services/toast';
 

@@ -1,7 +1,6 @@
 import './pluralRules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { addFormats, LANGUAGES, sharedStrings } from '#domain/localization/index.js';
 import en from './en';
 import es from './es';
@@ -15,7 +14,7 @@ const phoneLanguage = () =>
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   lng: phoneLanguage(),
   fallbackLng: 'en',
   resources: { en: { translation: strings.en }, es: { translation: strings.es } },

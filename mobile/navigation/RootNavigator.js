@@ -7,10 +7,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useReducedMotion, useSession } from '../hooks';
+import { useTranslation } from '../localization/useTranslation';
 import { warmUp } from '../services/prefetch';
 import { nextPathSet, selectScope } from '../store/slices/session';
 import { useTheme } from '../styles';
@@ -18,7 +18,8 @@ import { audienceOf } from './audiences';
 import { Background } from './Background';
 import { linkingFor } from './links';
 import { screensFor } from './routes';
-import { guardScreen, Tabs } from './Tabs';
+import { screenLayout, STACK_OPTIONS } from './Scene';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -51,7 +52,10 @@ function Navigator({ audience }) {
       onUnhandledAction={openTab}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, animation, ...STACK_OPTIONS }}
+      >
         {screens.tabs.length > 0 && <Stack.Screen name="Tabs">{() => <Tabs {...screens} />}</Stack.Screen>}
         {screens.stack.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

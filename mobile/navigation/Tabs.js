@@ -1,15 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ErrorBoundary } from '../components/common';
 import { TabBarInset } from '../components/common/pageInsets';
 import { TabBar, useTabBarInset } from '../components/navigation/TabBar';
+import { screenLayout } from './Scene';
 
 const Tab = createBottomTabNavigator();
 
-export const guardScreen = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
-
 export function Tabs({ bar, tabs }) {
   function drawBar({ state, navigation }) {
-    function select({ name }) {
+    function select(name) {
       const route = state.routes.find((each) => each.name === name);
       if (route) navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       navigation.navigate(name, route?.params);
@@ -19,7 +17,7 @@ export function Tabs({ bar, tabs }) {
 
   return (
     <TabBarInset value={useTabBarInset()}>
-      <Tab.Navigator tabBar={drawBar} screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator tabBar={drawBar} screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {tabs.map(({ name, component, options }) => (
           <Tab.Screen key={name} name={name} component={component} options={options} />
         ))}

@@ -22,6 +22,8 @@ export async function openStore() {
       defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false })
         .prepend(effects.middleware)
         .concat(api.middleware),
+    // By default the start of a request redraws its screen just before the paint that answers the tap.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 
   const [token] = await Promise.all([

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { codeCheck } from '#domain/schemas/auth.js';
 import { useForm, useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useGetConfigQuery, useSendCodeMutation, useVerifyCodeMutation } from '../../store/endpoints/session';
 import { Screen } from '../common';

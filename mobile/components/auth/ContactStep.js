@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { codeRequest } from '#domain/schemas/auth.js';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetConfigQuery, useSendCodeMutation } from '../../store/endpoints/session';
 import { languageChosen } from '../../store/slices/preferences';
 import { Screen } from '../common';
@@ -11,7 +11,7 @@ import { DemoPeople } from './DemoPeople';
 import { Hero } from './Hero';
 
 export function ContactStep({ initial, onSent }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const dispatch = useDispatch();
   const { data: config } = useGetConfigQuery();
   const expired = useSelector((state) => state.session.expired);
@@ -59,7 +59,7 @@ export function ContactStep({ initial, onSent }) {
         size="small"
         icon="globe"
         title={t('auth.otherLanguage')}
-        onPress={() => dispatch(languageChosen(i18n.language === 'en' ? 'es' : 'en'))}
+        onPress={() => dispatch(languageChosen(language === 'en' ? 'es' : 'en'))}
       />
     </Screen>
   );

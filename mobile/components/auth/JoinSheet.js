@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { joinRequest } from '#domain/schemas/auth.js';
 import { useForm } from '../../hooks';
 import { useJoin } from '../../hooks/useJoin';
+import { useTranslation } from '../../localization/useTranslation';
 import { Button, Field, Notice, Sheet } from '../ui';
 
 /** @param as "driver" or "customer", which only changes the words: the code decides the role */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { newName } from '#domain/schemas/auth.js';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Screen } from '../common';
 import { Button, Field, Notice } from '../ui';
 

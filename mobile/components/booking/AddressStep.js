@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetSavedAddressesQuery } from '../../store/endpoints/booking';
 import { Field, Menu, MenuRow, Notice, Section } from '../ui';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { useFormat, useSession, useSpring } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Screen } from '../common';
 import { Button, IconTile, Menu, MenuRow, Pill, Section, Stack, Text } from '../ui';
 import { RentalCard } from './RentalCard';

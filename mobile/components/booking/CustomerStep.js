@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
 import { useDebounced, useFormat } from '../../hooks';
 import { knownCustomer } from '../../hooks/booking/useBookingStart';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListCustomersInfiniteQuery } from '../../store/endpoints/customers';
 import { BLANK_DRAFT } from '../../store/slices/bookingDrafts';
 import { EmptyState, QueryState } from '../common';

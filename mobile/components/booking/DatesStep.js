@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { daysBetween } from '#domain/dates.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { RentalDates } from '../calendar';
 import { QueryState } from '../common';
 import { Notice, Skeleton, Text } from '../ui';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { EmptyState, QueryState, Screen } from '../common';
 import { CardChooser } from '../payment';
 import { Button, Notice } from '../ui';

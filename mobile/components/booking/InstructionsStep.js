@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { Chip, Field, Row, Section } from '../ui';
 
 const PLACEMENTS = ['driveway', 'street', 'left', 'right', 'boards', 'call'];

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks';
 import { NO_CARD } from '../../hooks/useCardChoice';
+import { useTranslation } from '../../localization/useTranslation';
 import { QueryState } from '../common';
 import { CardChooser } from '../payment';
 import { Notice, Text } from '../ui';

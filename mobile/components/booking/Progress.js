@@ -1,11 +1,11 @@
-import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, useTheme } from '../../styles';
 import { Icon, Row, Text } from '../ui';
 
 /** Numbered steps, for the header's gradient. */
-export function Progress({ current, count }) {
+export const Progress = memo(function Progress({ current, count }) {
   const { t } = useTranslation();
   const [ink] = useTheme().gradient;
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function Progress({ current, count }) {
       ))}
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   dot: {

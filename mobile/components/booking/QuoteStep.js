@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { daysBetween } from '#domain/dates.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { QueryState } from '../common';
 import { PriceLines } from '../payment';
 import { Card, Icon, Menu, MenuRow, Section } from '../ui';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Card, Divider, IconTile, Row, Stack, Text, ValueRow } from '../ui';
 
 /** A rental in three lines, over its `children` or the amount at stake. `rental` is a job, or has the same fields. */

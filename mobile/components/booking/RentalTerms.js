@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Card, Divider, Notice, Section, Text, ValueRow } from '../ui';
 
 export function FreeCancellation({ until, feeCents }) {

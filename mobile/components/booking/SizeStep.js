@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { useFormat, useSession } from '../../hooks';
+import { memo } from 'react';
+import { useFormat, useLatest, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { EmptyState } from '../common';
 import { Card, FieldError, Icon, IconTile, Notice, Pill, Row, Stack, Text } from '../ui';
 import { DumpsterDrawing, yardsOf } from './DumpsterDrawing';
@@ -9,6 +10,7 @@ const YARDS_PER_PICKUP_LOAD = 2.5;
 export function SizeStep({ flow }) {
   const { t } = useTranslation();
   const { offer, form, change, errorOf } = flow;
+  const choose = useLatest(({ id }) => change({ sizeId: id }));
   if (offer.sizes.length === 0) return <NothingToBook />;
   return (
     <>
@@ -16,12 +18,7 @@ export function SizeStep({ flow }) {
       <FieldError message={errorOf('sizeId')} />
       <Stack role="radiogroup" aria-label={t('booking.size.title')}>
         {offer.sizes.map((size) => (
-          <SizeCard
-            key={size.id}
-            size={size}
-            selected={size === form.size}
-            onPress={() => change({ sizeId: size.id })}
-          />
+          <SizeCard key={size.id} size={size} selected={size === form.size} onChoose={choose} />
         ))}
       </Stack>
       <Text variant="small" color="quiet" align="center">
@@ -31,7 +28,7 @@ export function SizeStep({ flow }) {
   );
 }
 
-function SizeCard({ size, selected, onPress }) {
+const SizeCard = memo(function SizeCard({ size, selected, onChoose }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const yards = yardsOf(size.label);
@@ -47,7 +44,7 @@ function SizeCard({ size, selected, onPress }) {
       aria-checked={selected}
       aria-label={[size.label, money(size.basePriceCents), included, free].join(', ')}
       selected={selected}
-      onPress={onPress}
+      onPress={() => onChoose(size)}
     >
       <Row gap="ms">
         <Stack flex gap={0}>
@@ -81,7 +78,7 @@ function SizeCard({ size, selected, onPress }) {
       </Row>
     </Card>
   );
-}
+});
 
 function NothingToBook() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { stepOfField } from '../../hooks/booking/steps';
+import { useTranslation } from '../../localization/useTranslation';
 import { Button, Notice, Row, Stack, Text } from '../ui';
 import { paysByCard } from './PayStep';
 

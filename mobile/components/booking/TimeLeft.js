@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useTranslation } from '../../localization/useTranslation';
 import { Notice } from '../ui';
 
 /** How long a request whose card failed is still held. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { refusalText } from '#domain/refusal.js';
 import { foldText } from '#domain/text.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { EmptyState } from '../common';
 import { Choices, FieldError, Notice } from '../ui';
 

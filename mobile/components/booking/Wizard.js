@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, Keyboard } from 'react-native';
 import { useSession, useSpring } from '../../hooks';
 import { useBackAStep } from '../../hooks/booking/useBackAStep';
+import { useTranslation } from '../../localization/useTranslation';
 import { warmUp } from '../../services/prefetch';
 import { space } from '../../styles';
-import { AfterPaint, Screen } from '../common';
+import { Screen } from '../common';
 import { lazyComponent } from '../common/lazyComponent';
-import { Button, IconButton, Sheet } from '../ui';
+import { AfterPaint, Button, IconButton, Sheet } from '../ui';
 import { PayStep } from './PayStep';
 import { Progress } from './Progress';
 import { SizeStep } from './SizeStep';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { later } from '#domain/dates.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetAvailabilityQuery } from '../../store/endpoints/booking';
 import { QueryState } from '../common';
 import { Skeleton } from '../ui';

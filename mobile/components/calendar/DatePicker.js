@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useTheme } from '../../styles';
 import { Button, Sheet, Touchable } from '../ui';
 
@@ -16,7 +16,7 @@ const AndroidDialog = memo(DateTimePicker, () => true);
 
 /** Makes its children a button that opens the system's date picker. Days are `YYYY-MM-DD`. */
 export function DatePicker({ label, value, min, max, onChange, ...button }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const formats = useFormat();
   const { colors, dark } = useTheme();
   const [shown, setShown] = useState(null);
@@ -53,7 +53,7 @@ export function DatePicker({ label, value, min, max, onChange, ...button }) {
           <DateTimePicker
             {...picker}
             display="inline"
-            locale={i18n.language}
+            locale={language}
             accentColor={colors.primary}
             themeVariant={dark ? 'dark' : 'light'}
             onValueChange={(_event, date) => setShown(date)}

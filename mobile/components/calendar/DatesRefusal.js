@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Button, Notice, Row, Stack, Text, Touchable } from '../ui';
 

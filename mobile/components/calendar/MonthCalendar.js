@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '../../hooks';
+import { useFormat, useLatest } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Card, IconButton, Row, Text, Touchable } from '../ui';
 import { monthOf, nextMonth, previousMonth, weeksOf } from './months';
@@ -14,7 +15,10 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const weeks = weeksOf(month).filter((week) => !first || week[6] >= first);
+  // A new month's title answers the tap, and its days follow.
+  const drawn = useDeferredValue(month);
+  const press = useLatest(onPressDay);
+  const weeks = weeksOf(drawn).filter((week) => !first || week[6] >= first);
   const title = format.day(month, 'LLLL yyyy');
 
   return (
@@ -36,27 +40,22 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
           onPress={() => onMonth(nextMonth(month))}
         />
       </Row>
-      <Row aria-hidden gap={0}>
-        {weeksOf(month)[0].map((day) => (
-          <Text
-            key={day}
-            variant="caption"
-            color="quiet"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.weekday}
-          >
-            {format.day(day, 'EEE')}
-          </Text>
-        ))}
-      </Row>
+      <Weekdays />
       {weeks.map((week) => (
         <Row key={week[0]} gap={0}>
           {week.map((day) =>
             day < first ? (
               <View key={day} style={styles.cell} />
             ) : (
-              <Day key={day} {...{ day, month, today, range }} {...describe(day)} onPress={onPressDay} />
+              <Day
+                key={day}
+                day={day}
+                month={drawn}
+                today={today}
+                {...placeIn(range, day)}
+                {...describe(day)}
+                onPress={onPressDay && press}
+              />
             ),
           )}
         </Row>
@@ -65,11 +64,38 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
   );
 }
 
-function Day({ day, month, today, range: { from, to = from } = {}, blocked, note, spoken, onPress }) {
+const ANY_WEEK = weeksOf('2000-01-01')[0];
+
+const Weekdays = memo(function Weekdays() {
+  const format = useFormat();
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap={0}>
+      {ANY_WEEK.map((day) => (
+        <Text
+          key={day}
+          variant="caption"
+          color="quiet"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={styles.weekday}
+        >
+          {format.day(day, 'EEE')}
+        </Text>
+      ))}
+    </Row>
+  );
+});
+
+function placeIn({ from, to = from } = {}, day) {
+  return { starts: day === from, ends: day === to, banded: from < to && from <= day && day <= to };
+}
+
+const Day = memo(function Day({ day, month, today, starts, ends, banded, blocked, note, spoken, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const isEnd = day === from || day === to;
+  const isEnd = starts || ends;
   const ink = isEnd ? (blocked ? 'onDanger' : 'onPrimary') : blocked ? 'quiet' : 'text';
   const under =
     note ?? (day === today ? t('calendar.today') : monthOf(day) !== month && format.day(day, 'MMM'));
@@ -80,9 +106,7 @@ function Day({ day, month, today, range: { from, to = from } = {}, blocked, note
 
   return (
     <Frame aria-label={[format.day(day), spoken].filter(Boolean).join('. ')} style={styles.cell} {...role}>
-      {from < to && from <= day && day <= to && (
-        <View style={[styles.band, day === from && styles.bandStart, day === to && styles.bandEnd]} />
-      )}
+      {banded && <View style={[styles.band, starts && styles.bandStart, ends && styles.bandEnd]} />}
       <View style={[styles.face, isEnd && (blocked ? styles.refused : styles.chosen)]}>
         <Text
           variant={blocked ? 'body' : 'strong'}
@@ -105,7 +129,7 @@ function Day({ day, month, today, range: { from, to = from } = {}, blocked, note
       </View>
     </Frame>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   calendar: { gap: 2, padding: space.xs, paddingBottom: space.sm },

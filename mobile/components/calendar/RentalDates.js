@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dropRefusal, nearestDates, nearestPickups, pickupRefusal } from '#domain/booking-dates.js';
 import { addDays } from '#domain/dates.js';
 import { Refusal, refusalText } from '#domain/refusal.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { Row, Stack } from '../ui';
 import { DatesRefusal } from './DatesRefusal';

@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nextStop } from '#domain/job-status.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { actionLabel, nextStaffAction, STAFF_ACTIONS } from '../../utils/staffActions';
 import { StatusPill } from '../common';
-import { Button, Card, Icon, Row, Stack, Text, Touchable } from '../ui';
+import { JobButton } from '../dispatch/JobButton';
+import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 
 /**
  * A job summary for staff, with its next action. `onAction(name, job)` also gets `open`, for a tap on the card.
@@ -14,20 +15,16 @@ export const JobCard = memo(function JobCard({ job, today, collecting, onAction 
   const { t } = useTranslation();
   const format = useFormat();
   const action = collecting && job.balanceCents > 0 ? 'payment' : nextStaffAction(job);
-  const button = (name, variant) => {
-    const title = actionLabel(t, job, name);
-    return (
-      <Button
-        flex
-        size="small"
-        variant={variant}
-        icon={STAFF_ACTIONS[name].icon}
-        title={title}
-        aria-label={t('dispatch.card.actionOn', { action: title, number: job.number })}
-        onPress={() => onAction(name, job)}
-      />
-    );
-  };
+  const button = (name, variant) => (
+    <JobButton
+      flex
+      variant={variant}
+      icon={STAFF_ACTIONS[name].icon}
+      title={actionLabel(t, job, name)}
+      number={job.number}
+      onPress={() => onAction(name, job)}
+    />
+  );
 
   return (
     <Card testID="job-card">

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { QueryState } from '../common';
 import { IconButton, Menu, MenuRow, Pill, Section, SkeletonCards } from '../ui';
 import { CatalogSheet } from './CatalogSheet';

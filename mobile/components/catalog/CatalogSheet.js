@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { useSaveCatalogItemMutation } from '../../store/endpoints/catalog';
 import { FormSheet } from '../common/FormSheet';
 import { Menu, ToggleRow } from '../ui';

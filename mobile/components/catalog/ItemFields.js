@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListSizesQuery } from '../../store/endpoints/catalog';
 import { Chip, Field, Row } from '../ui';
 import { ChipGroup, Suggestions, toggled } from './choices';

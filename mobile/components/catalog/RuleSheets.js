@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { bookingRulesForm, termsForm } from '#domain/schemas/setup-forms.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { useSaveRulesMutation } from '../../store/endpoints/catalog';
 import { dollarsText } from '../../utils/format';
 import { FormSheet } from '../common/FormSheet';

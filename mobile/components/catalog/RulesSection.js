@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { timeOfDayText } from '#domain/typed.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetRulesQuery } from '../../store/endpoints/catalog';
 import { QueryState } from '../common';
 import { BusinessSheet } from '../setup/BusinessSheet';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { addDays } from '#domain/dates.js';
 import { workingDaysForm } from '#domain/schemas/setup-forms.js';
 import { timeOfDayText } from '#domain/typed.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useSaveRulesMutation } from '../../store/endpoints/catalog';
 import { DateField } from '../calendar';
 import { FormSheet } from '../common/FormSheet';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { zone } from '#domain/schemas/catalog.js';
 import { check } from '#domain/schemas/common.js';
 import { withLeadingZeros } from '#domain/zip-list.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { Button, Field, Stack } from '../ui';
 
 const LONG_LIST = { maxHeight: 160 };

@@ -1,6 +1,6 @@
 import { Component } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../localization/useTranslation';
 import { useTheme } from '../../styles';
 import { ErrorState } from './States';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { Button, Notice, Sheet } from '../ui';
 

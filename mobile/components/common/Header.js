@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, useTheme } from '../../styles';
 import { IconButton, Row, Stack, Text } from '../ui';
 

@@ -1,14 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton, useOnline } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, space } from '../../styles';
-import { Icon, Row, Text } from '../ui';
+import { AfterPaint, Icon, Row, Text } from '../ui';
 import { FormScrollView, OnKeyboard } from '../ui/Keyboard';
 import { Lockable } from '../ui/ScrollLock';
-import { AfterPaint } from './AfterPaint';
 import { Header } from './Header';
 import { PageBottomInset, TabBarInset } from './pageInsets';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -20,6 +19,7 @@ import { usePullToRefresh } from './usePullToRefresh';
  * @param onBack replaces the action of the back button, Android's too; null hides the button
  * @param scroll false gives children the bare page, for a List or a map
  * @param footer the main action, kept above the keyboard and the tab bar
+ * @param sheet from useSheet
  */
 export function Screen({
   title,
@@ -28,6 +28,7 @@ export function Screen({
   right,
   onBack,
   footer,
+  sheet,
   scroll = true,
   children,
   ...scrollProps
@@ -72,6 +73,7 @@ export function Screen({
           </View>
         </OnKeyboard>
       )}
+      {sheet}
     </View>
   );
 }

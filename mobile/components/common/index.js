@@ -1,5 +1,4 @@
 // List is imported by its own path, which keeps the virtualised list out of a booking link's first load.
-export { AfterPaint } from './AfterPaint';
 export { ErrorBoundary } from './ErrorBoundary';
 export { PageBottomInset } from './pageInsets';
 export { Screen } from './Screen';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { MenuRow, Pill } from '../ui';
 
 const LOOKS = {

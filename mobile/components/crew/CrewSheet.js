@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { rolesManagedBy } from '#domain/roles.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useRemoveDriverMutation } from '../../store/endpoints/people';
 import { Button, ConfirmSheet, Menu, MenuRow, Sheet } from '../ui';

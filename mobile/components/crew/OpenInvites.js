@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useListInvitesQuery, useWithdrawInviteMutation } from '../../store/endpoints/people';
 import { IconButton, Menu, MenuRow, Row, Section } from '../ui';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListZonesQuery } from '../../store/endpoints/catalog';
 import { useListDriversQuery } from '../../store/endpoints/people';
 import { Chip, Row } from '../ui';

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Button, Card, Divider, Icon, MenuRow, Pill, Row, Stack, Text, Touchable } from '../ui';
 import { ALERT_LOOK, alertText } from './alertLook';
+import { JobButton } from './JobButton';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -58,7 +59,6 @@ function AlertRow({ kind, item, onAction }) {
   const styles = useStyles();
   const job = { id: item.jobId };
   const fix = kind === 'overdue' && item.lateDays === 0 ? null : FIX[kind];
-  const fixTitle = fix && t(`dispatch.fix.${fix}`);
 
   return (
     <Row style={styles.row}>
@@ -72,11 +72,10 @@ function AlertRow({ kind, item, onAction }) {
         {!fix && <Icon name="chevron-right" color="quiet" />}
       </Touchable>
       {fix && (
-        <Button
-          size="small"
+        <JobButton
           variant="secondary"
-          title={fixTitle}
-          aria-label={t('dispatch.card.actionOn', { action: fixTitle, number: item.number })}
+          title={t(`dispatch.fix.${fix}`)}
+          number={item.number}
           onPress={() => onAction(fix === 'waive' ? 'waiveNow' : fix, job)}
         />
       )}

@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { IconButton } from '../ui';
 

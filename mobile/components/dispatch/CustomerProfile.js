@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { customerForm } from '#domain/schemas/customers.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useUnlinkCustomerMutation, useUpdateCustomerMutation } from '../../store/endpoints/customers';
 import { FormSheet } from '../common/FormSheet';

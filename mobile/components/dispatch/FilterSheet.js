@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { addDays } from '#domain/dates.js';
 import { jobFilterForm } from '#domain/schemas/dispatch.js';
 import { useForm, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListZonesQuery } from '../../store/endpoints/catalog';
 import { useListDriversQuery } from '../../store/endpoints/people';
 import { DateField } from '../calendar';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Row, Text, Touchable } from '../ui';
 

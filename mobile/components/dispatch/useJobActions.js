@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { useSheet } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
-import { useJobActionMutation } from '../../store/endpoints/jobs';
+import { loadJob, useJobActionMutation } from '../../store/endpoints/jobs';
 import { JobSheet } from './sheets/JobSheet';
 
 const SCREENS = {
@@ -20,28 +22,31 @@ const AT_ONCE = {
 
 /**
  * `run(name, job, props?)` starts one of staff's actions: it opens a screen, acts at once, or opens the `sheet`,
- * which the caller draws. `job` needs only its id.
+ * which the caller draws. `job` needs only its id. It resolves once that has happened.
  */
 export function useJobActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [send] = useJobActionMutation();
-  const [opened, setOpened] = useState(null);
+  const dispatch = useDispatch();
+  const { sheet, show, close } = useSheet();
 
   const run = useCallback(
-    async (name, job, props) => {
-      if (!SCREENS[name] && !AT_ONCE[name]) return setOpened({ name, job, props });
-      setOpened(null);
+    async function run(name, job, props) {
+      if (!SCREENS[name] && !AT_ONCE[name]) {
+        const { error } = await dispatch(loadJob(job.id));
+        if (error) return toast.error(error.message);
+        const opened = <JobSheet key={name} {...{ name, job, props }} onRun={run} onClose={close} />;
+        return navigation.isFocused() && show(opened);
+      }
+      close();
       if (SCREENS[name]) return navigation.navigate(...SCREENS[name](job));
       const { error } = await send({ id: job.id, action: AT_ONCE[name](props), body: props?.body ?? {} });
       if (error) toast.error(error.message);
       else toast.success(t(`dispatch.done.${name}`));
     },
-    [navigation, send, t],
+    [close, dispatch, navigation, send, show, t],
   );
 
-  return {
-    run,
-    sheet: opened && <JobSheet key={opened.name} {...opened} onRun={run} onClose={() => setOpened(null)} />,
-  };
+  return { run, sheet };
 }

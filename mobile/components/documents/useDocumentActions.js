@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useTranslation } from '../../localization/useTranslation';
 import { sharePdf } from '../../services/pdfFile';
 import { toast } from '../../services/toast';
 import { useMailDocumentMutation } from '../../store/endpoints/documents';

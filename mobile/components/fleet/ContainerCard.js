@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { Card, Pill, Row, Stack, Text } from '../ui';
 
 const STATE_LOOK = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { containerChanges, MAX_CODE_LENGTH } from '#domain/schemas/fleet.js';
 import { useForm, useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useListSizesQuery } from '../../store/endpoints/catalog';
 import { useChangeContainerMutation } from '../../store/endpoints/containers';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { AvailabilityCalendar } from '../calendar';
 import { Text } from '../ui';
 import { SizeChoice } from './SizeChoice';

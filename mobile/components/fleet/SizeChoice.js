@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { Chip, FieldError, Row, Stack, Text } from '../ui';
 
 export function SizeChoice({ sizes, value, onChange, error }) {

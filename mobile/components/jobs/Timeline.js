@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import TimelineList from 'react-native-timeline-flatlist';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, useTheme } from '../../styles';
 import { STATUS_LOOK } from '../common';
 import { Photo } from '../photos';

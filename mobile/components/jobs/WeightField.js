@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { optionalWeight } from '#domain/schemas/driver.js';
 import { CONFIRM_ABOVE_POUNDS, loadPounds } from '#domain/weight.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { Field, Segmented, Stack } from '../ui';
 
 export const NO_WEIGHT = { weight: { typed: '', unit: 'tons' } };

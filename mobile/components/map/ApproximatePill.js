@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isApproximate } from '#domain/pin.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { Pill } from '../ui';
 
 /** Says so when a pin, or a job's pin, is only approximate. */

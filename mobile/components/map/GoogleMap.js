@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useTheme } from '../../styles';
 import { StopMarker } from './Markers';
 import { zoomOf } from './projection';

@@ -1,6 +1,6 @@
 import { APIProvider, Map, Marker, useMap } from '@vis.gl/react-google-maps';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { zoomOf } from './projection';
 
 const FILL = { position: 'absolute', inset: 0 };
@@ -9,7 +9,7 @@ const positionOf = ({ lat, lng }) => ({ lat, lng });
 
 /** Google's map in a browser. It takes the props that MapSurface lists, with `apiKey` and `onFail`. */
 export default function GoogleMap({ apiKey, onFail, home, pin, stops, onMove, onPressStop }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const movable = Boolean(onMove);
 
   // Google reports a refused key by calling this global.
@@ -18,7 +18,7 @@ export default function GoogleMap({ apiKey, onFail, home, pin, stops, onMove, on
   }, [onFail]);
 
   return (
-    <APIProvider apiKey={apiKey} language={i18n.language} onError={onFail}>
+    <APIProvider apiKey={apiKey} language={language} onError={onFail}>
       <Map
         style={FILL}
         defaultCenter={positionOf(home)}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { distanceMeters, headingDegrees } from '#domain/geo.js';
 import { isFarFrom, movePin } from '#domain/pin.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { locate } from '../../services/location';
 import { makeStyles } from '../../styles';
 import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, useTheme } from '../../styles';
 import { Stack, Text } from '../ui';
 import { scaleBarFor } from './projection';

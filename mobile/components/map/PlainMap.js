@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { makeStyles, size as sizes } from '../../styles';
 import { IconButton, Stack, Touchable } from '../ui';

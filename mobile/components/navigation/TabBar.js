@@ -1,10 +1,10 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSpring } from '../../hooks';
+import { useLatest, useSpring } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, size, space, useTheme } from '../../styles';
 import { Badge, Icon, Text, Touchable } from '../ui';
 
@@ -26,7 +26,7 @@ export const useTabBarInset = () => useGapBelow() + size.tabBar;
  */
 export function TabBar({ tabs, current, onSelect }) {
   const styles = useStyles();
-  const { dark, colors } = useTheme();
+  const select = useLatest(onSelect);
   const bottom = useGapBelow();
   const [width, setWidth] = useState(0);
   const tabWidth = width / tabs.length;
@@ -34,11 +34,9 @@ export function TabBar({ tabs, current, onSelect }) {
 
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
-      <LinearGradient colors={[`${colors.page}00`, colors.page]} locations={[0, 0.85]} style={styles.fade} />
+      <Fade />{' '}
       <View style={[styles.bar, { maxWidth: Math.min(size.readable, tabs.length * WIDEST_TAB) }]}>
-        <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={styles.glass}>
-          <View style={styles.tint} />
-        </BlurView>
+        <Glass />{' '}
         <View
           role="tablist"
           style={styles.tabs}
@@ -46,13 +44,27 @@ export function TabBar({ tabs, current, onSelect }) {
         >
           {width > 0 && <Indicator left={(position + 0.5) * tabWidth - INDICATOR_WIDTH / 2} />}
           {tabs.map((tab) => (
-            <Tab key={tab.name} {...tab} selected={tab.name === current} onPress={() => onSelect(tab)} />
+            <Tab key={tab.name} {...tab} selected={tab.name === current} onSelect={select} />
           ))}
         </View>
       </View>
     </View>
   );
 }
+
+const Fade = memo(function Fade() {
+  const { page } = useTheme().colors;
+  return <LinearGradient colors={[`${page}00`, page]} locations={[0, 0.85]} style={useStyles().fade} />;
+});
+
+const Glass = memo(function Glass() {
+  const styles = useStyles();
+  return (
+    <BlurView intensity={40} tint={useTheme().dark ? 'dark' : 'light'} style={styles.glass}>
+      <View style={styles.tint} />
+    </BlurView>
+  );
+});
 
 function Indicator({ left }) {
   const styles = useStyles();
@@ -61,7 +73,7 @@ function Indicator({ left }) {
 
 const useNoBadge = () => 0;
 
-function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
+const Tab = memo(function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const count = useBadge();
@@ -73,7 +85,7 @@ function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
       haptic="select"
       aria-selected={selected}
       aria-label={count ? t('common.tabWithBadge', { label, count }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, raised && styles.raisedTab]}
     >
       {raised ? (
@@ -91,7 +103,7 @@ function Tab({ name, icon, raised, useBadge = useNoBadge, selected, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, shadow }) => ({
   dock: {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../localization/useTranslation';
 import { useCountUnreadQuery } from '../../store/endpoints/notifications';
 import { selectLive } from '../../store/slices/connectivity';
 import { makeStyles, themes } from '../../styles';

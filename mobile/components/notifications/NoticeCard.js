@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { noticeLook } from '../../utils/notices';
 import { Card, IconTile, Pill, Row, Stack, Text } from '../ui';
 

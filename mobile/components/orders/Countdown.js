@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useTranslation } from '../../localization/useTranslation';
 import { Text } from '../ui';
 
 /** The time left to pay. It ticks through the last hour; before that it names the deadline. */

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { awaitsReadyAnswer, orderHeadline } from '../../utils/orders';
 import { StatusPill } from '../common';
 import { Button, Card, Icon, Row, Stack, Text, Touchable } from '../ui';

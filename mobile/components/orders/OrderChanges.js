@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { canDo } from '#domain/job-actions.js';
 import { movesFor } from '#domain/job-status.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Menu, MenuRow } from '../ui';
 
 const CHANGES = [

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { PinMap } from '../map';
 import { PriceLines } from '../payment';
 import { Card, Divider, MenuRow, Pill, Section, Stack, Text, ValueRow } from '../ui';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useJobActionMutation } from '../../store/endpoints/jobs';
 import { awaitsReadyAnswer } from '../../utils/orders';

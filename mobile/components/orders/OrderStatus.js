@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { orderHeadline } from '../../utils/orders';
 import { StatusPill } from '../common';
 import { Photo } from '../photos';

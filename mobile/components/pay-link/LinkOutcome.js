@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { RentalCard } from '../booking/RentalCard';
 import { EmptyState, Screen } from '../common';
 import { PinMap } from '../map';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { useActOnPayLinkMutation } from '../../store/endpoints/payLinks';
 import { RentalCard } from '../booking/RentalCard';

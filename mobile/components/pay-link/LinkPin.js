@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { pinOf } from '#domain/pin.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { useActOnPayLinkMutation } from '../../store/endpoints/payLinks';
 import { Screen } from '../common';
 import { PinEditor } from '../map';

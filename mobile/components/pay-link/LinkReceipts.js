@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useBackAStep } from '../../hooks/booking/useBackAStep';
+import { useTranslation } from '../../localization/useTranslation';
 import { Screen } from '../common';
 import { DocumentRow } from '../documents/DocumentList';
 import { DocumentView } from '../documents/DocumentView';

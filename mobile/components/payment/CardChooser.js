@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetConfigQuery } from '../../store/endpoints/session';
 import { Choices, Notice, Skeleton, Stack } from '../ui';
 import { CardFields } from './CardFields';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isCardNumber } from '#domain/card.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { Field, Notice, Row, Stack } from '../ui';
 import { brandOf, formatCardNumber, formatCvc, formatExpiry } from '../../utils/cardText';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { lineLabel } from '#domain/localization/index.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Divider, Stack, ValueRow } from '../ui';
 
 /** Each line of a quote or an invoice, then subtotal, tax and total. Put it in a Card. */

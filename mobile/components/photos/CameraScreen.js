@@ -1,8 +1,8 @@
 import { Camera, CameraView } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, AppState, Platform, ScrollView, View } from 'react-native';
+import { useTranslation } from '../../localization/useTranslation';
 import { pickFromLibrary, shrink } from '../../services/photoSource';
 import { size, space, themes } from '../../styles';
 import { EmptyState } from '../common';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../localization/useTranslation';
 import { space, ThemeContext, themes } from '../../styles';
 import { IconButton, Row, Text } from '../ui';
 

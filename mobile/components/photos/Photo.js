@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useOnline, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { headersFor, serverAddress } from '../../services/api/client';
 import { makeStyles } from '../../styles';
 import { Icon, Touchable } from '../ui';

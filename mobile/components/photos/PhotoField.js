@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { makeStyles } from '../../styles';
 import { Button, FieldError, Icon, IconButton, Row, Stack, Text, Touchable } from '../ui';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { lookOf } from '../jobs/Timeline';
 import { Menu, MenuRow, Section } from '../ui';
 

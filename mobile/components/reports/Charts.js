@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { shortMoney } from '../../utils/chartScale';
 import { BarChart } from './BarChart';
 

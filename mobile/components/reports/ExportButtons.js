@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { addDays } from '#domain/dates.js';
 import { splitRange } from '#domain/report-ranges.js';
 import { MAX_REPORT_DAYS } from '#domain/schemas/reports.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { shareCsv } from '../../services/csvFile';
 import { fetchReport } from '../../store/endpoints/reports';
 import { Button, Notice, Stack, Text } from '../ui';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { groupThousands } from '#domain/money.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Card, Row, Text } from '../ui';
 
 const NONE = '–';

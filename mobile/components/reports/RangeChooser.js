@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { daysBetween } from '#domain/dates.js';
 import { reportRange } from '#domain/schemas/reports.js';
 import { useForm, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { DateField } from '../calendar';
 import { Button, Segmented, Sheet } from '../ui';
 

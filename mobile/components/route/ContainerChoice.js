@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { Button, Card, Notice, Row, SearchField, Stack, Text } from '../ui';
 import { ChipChoices } from './ChipChoices';
 

@@ -1,8 +1,8 @@
 // The short lists under a day's stops. Each draws nothing when it is empty.
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { stopKind } from '#domain/route.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Button, Menu, MenuRow, Section } from '../ui';
 import { STOP_ICONS, stopTitle } from './stopText';
 

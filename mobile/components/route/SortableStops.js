@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
+import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { size, space } from '../../styles';
 import { Card, Icon, IconButton, Row, Stack } from '../ui';

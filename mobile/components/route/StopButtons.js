@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { nextDriverMove } from '#domain/job-status.js';
 import { isApproximate } from '#domain/pin.js';
 import { stopKind } from '#domain/route.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { openMapsApp } from '../../services/mapsApp';
 import { toast } from '../../services/toast';
 import { Button } from '../ui';

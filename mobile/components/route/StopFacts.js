@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { stopKind } from '#domain/route.js';
 import { useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { space } from '../../styles';
 import { PinMap } from '../map';

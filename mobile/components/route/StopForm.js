@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { LIMITS } from '#domain/schemas/common.js';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { queueChange } from '../../store/outbox/queue';
 import { selectOnline } from '../../store/slices/connectivity';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { stopKind } from '#domain/route.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Icon, Row, Stack, Text } from '../ui';
 import { STOP_ICONS, stopTitle } from './stopText';

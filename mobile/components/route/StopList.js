@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isEnRoute } from '#domain/job-status.js';
 import { legsOf } from '#domain/route.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { space } from '../../styles';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
 import { NavigateButton, NextStepButton } from './StopButtons';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { isOverdue } from '#domain/route.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { StatusPill } from '../common';
 import { Pill, Row } from '../ui';
 

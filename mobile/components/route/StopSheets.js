@@ -1,12 +1,12 @@
 // The forms of a stop. Each takes `{job, route, onSaved, onClose}` and works with no signal.
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isEnRoute } from '#domain/job-status.js';
 import { stopKind } from '#domain/route.js';
 import { stopForms } from '#domain/schemas/driver.js';
 import { PROBLEM_REASONS } from '#domain/schemas/jobs.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { selectRefused } from '../../store/outbox/slice';
 import { NO_WEIGHT, WeightField } from '../jobs/WeightField';
 import { Notice, Section } from '../ui';

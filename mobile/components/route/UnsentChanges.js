@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormat, useOnline } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { photoFiles } from '../../services/photoFiles';
 import { removeChange } from '../../store/outbox/queue';
 import { changeRetried, selectRefused, selectWaiting } from '../../store/outbox/slice';

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 import { nextDriverMove } from '#domain/job-status.js';
 import { refusalText } from '#domain/refusal.js';
+import { useSheet } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { prefetch } from '../../services/prefetch';
 import { toast } from '../../services/toast';
 import { loadCamera } from '../photos/PhotoField';
@@ -49,22 +50,23 @@ const SHEETS = {
  * A sheet holds on to its job, so nothing entered is lost when the office changes the route meanwhile.
  */
 export function useStopSteps(route, { onFinished } = {}) {
-  const [opened, setOpened] = useState(null);
+  const { sheet, show, close } = useSheet();
   const setOut = useSetOut();
 
   useEffect(() => prefetch(loadCamera), []);
 
-  const open = (name, job) => setOpened({ name, job, route });
-  const close = () => setOpened(null);
-  function saved() {
-    close();
-    if (['deliver', 'complete'].includes(opened.name)) onFinished?.();
+  function open(name, job) {
+    function saved() {
+      close();
+      if (['deliver', 'complete'].includes(name)) onFinished?.();
+    }
+    const Chosen = SHEETS[name];
+    show(<Chosen job={job} route={route} onSaved={saved} onClose={close} />);
   }
 
-  const OpenSheet = SHEETS[opened?.name];
   return {
     open,
     depart: (job) => (job.nextStopDate > route.today ? open('early', job) : setOut(job)),
-    sheet: opened && <OpenSheet job={opened.job} route={opened.route} onSaved={saved} onClose={close} />,
+    sheet,
   };
 }

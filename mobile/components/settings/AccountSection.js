@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useCloseBusinessMutation, useDeleteAccountMutation } from '../../store/endpoints/account';
 import { signOut } from '../../store/endpoints/session';
 import { selectUnsent } from '../../store/outbox/slice';

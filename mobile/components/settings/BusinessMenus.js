@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { businessEntered } from '../../store/slices/session';
 import { Icon, Menu, MenuRow, Section } from '../ui';
 

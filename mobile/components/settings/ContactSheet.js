@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { codeRequest, contactProof } from '#domain/schemas/auth.js';
 import { useForm, useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useAddContactMutation } from '../../store/endpoints/account';
 import { useSendCodeMutation } from '../../store/endpoints/session';

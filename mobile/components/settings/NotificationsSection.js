@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useUpdateMeMutation } from '../../store/endpoints/session';
 import { notifyToggled } from '../../store/slices/session';

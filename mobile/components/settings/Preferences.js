@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTranslation } from '../../localization/useTranslation';
 import { languageChosen, selectPreferences, themeChosen } from '../../store/slices/preferences';
 import { Section, Segmented } from '../ui';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { newName } from '#domain/schemas/auth.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetConfigQuery, useUpdateMeMutation } from '../../store/endpoints/session';
 import { FormSheet } from '../common/FormSheet';
 import { Field, Menu, MenuRow, Section } from '../ui';

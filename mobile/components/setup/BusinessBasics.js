@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { ChipGroup } from '../catalog/choices';
 import { Button, Chip, Field } from '../ui';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { businessForm } from '#domain/schemas/setup-forms.js';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useSaveBusinessMutation } from '../../store/endpoints/account';
 import { FormSheet } from '../common/FormSheet';
 import { Field, Section } from '../ui';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { ZoneArea } from '../catalog/ItemFields';
 import { Button, Card, Section } from '../ui';
 

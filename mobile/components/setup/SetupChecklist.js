@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListSizesQuery, useListWasteTypesQuery, useListZonesQuery } from '../../store/endpoints/catalog';
 import { useListContainersQuery } from '../../store/endpoints/containers';
 import { CatalogSheet } from '../catalog/CatalogSheet';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { Button, Notice, Sheet, Skeleton } from '../ui';
 import { MoneyMoves } from './MoneyMoves';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addDays, later } from '#domain/dates.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { RentalDates, useRentalCalendar } from '../calendar';
 import { QueryState } from '../common';
 import { Skeleton } from '../ui';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { Card, Divider, Icon, Row, Text, ValueRow } from '../ui';
 import { linesTotal } from './moneyLabel';
 

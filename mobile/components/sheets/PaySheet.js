@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { amountDue } from '#domain/job-actions.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { isUnsettled } from '../../services/api/idempotency';
 import { haptics } from '../../services/haptics';
 import { toast } from '../../services/toast';

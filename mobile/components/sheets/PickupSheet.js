@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { lastPickupRequestDate, stopRefusal } from '#domain/booking-dates.js';
 import { eachDay } from '#domain/dates.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetOfferQuery } from '../../store/endpoints/booking';
 import { MonthCalendar } from '../calendar';
 import { DatesRefusal } from '../calendar/DatesRefusal';

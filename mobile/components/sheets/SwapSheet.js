@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { nearestDates } from '#domain/booking-dates.js';
 import { addDays } from '#domain/dates.js';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetOfferQuery } from '../../store/endpoints/booking';
 import { RentalDates, useRentalCalendar } from '../calendar';
 import { QueryState } from '../common';

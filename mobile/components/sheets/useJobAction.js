@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refusalText } from '#domain/refusal.js';
 import { check } from '#domain/schemas/common.js';
 import { actionBodies } from '#domain/schemas/jobs.js';
 import { useDebounced } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { isUnsettled } from '../../services/api/idempotency';
 import { haptics } from '../../services/haptics';
 import { useJobActionMutation, usePreviewJobActionQuery } from '../../store/endpoints/jobs';

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { makeStyles, useTheme } from '../../styles';
+import { fillOf, makeStyles, useTheme } from '../../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { fill: 'primary', ink: 'onPrimary' },
   secondary: { fill: 'primarySoft', ink: 'primary' },
-  outline: { fill: 'card', ink: 'text', edge: 'outline' },
+  outline: { fill: 'card', ink: 'text', outlined: true },
   ghost: { ink: 'primary' },
   accent: { fill: 'accent', ink: 'onAccent' },
   danger: { fill: 'danger', ink: 'onDanger' },
@@ -36,7 +36,7 @@ export function Button({
   const styles = useStyles();
   const look =
     disabled && !busy ? { ...DISABLED, fill: VARIANTS[variant].fill && DISABLED.fill } : VARIANTS[variant];
-  const paint = { backgroundColor: colors[look.fill], borderColor: colors[look.edge] ?? 'transparent' };
+  const paint = [fillOf(colors[look.fill]), look.outlined && styles.outlined];
   return (
     <Touchable
       haptic="tap"
@@ -58,7 +58,7 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,7 +66,9 @@ const useStyles = makeStyles(({ space, radius, size }) => ({
     gap: space.sm,
     paddingVertical: space.xs,
     borderWidth: 1,
+    borderColor: 'transparent',
   },
+  outlined: { borderColor: colors.outline },
   small: { minHeight: size.target, paddingHorizontal: space.ms, borderRadius: radius.md },
   medium: { minHeight: size.control, paddingHorizontal: space.md, borderRadius: radius.card },
   large: { minHeight: size.gloved, paddingHorizontal: space.md, borderRadius: radius.lg },

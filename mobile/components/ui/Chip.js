@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../styles';
 import { Icon } from './Icon';
@@ -26,13 +27,19 @@ export function Chip({ label, icon, selected, style, ...rest }) {
   );
 }
 
-/** One choice out of two to four `{value, label}`. */
+/** One choice out of two to four `{value, label}`. It shows the choice at once, before what the choice changes. */
 export function Segmented({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const [shown, show] = useOptimistic(value);
+  const choose = (next) =>
+    startTransition(() => {
+      show(next);
+      onChange(next);
+    });
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
-        const chosen = option.value === value;
+        const chosen = option.value === shown;
         return (
           <Touchable
             key={String(option.value)}
@@ -40,7 +47,7 @@ export function Segmented({ label, options, value, onChange, style }) {
             haptic="select"
             aria-label={option.label}
             aria-checked={chosen}
-            onPress={() => onChange(option.value)}
+            onPress={() => choose(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
             <Text

@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { radius, useTheme } from '../../styles';
+import { fillOf, inkOf, radius, stylesBy, useTheme } from '../../styles';
 
 // What Feather lacks, drawn on its 24-unit grid.
 const OWN_ICONS = {
@@ -15,9 +15,9 @@ export const iconFont = Feather.font;
 export function Icon({ name, size = 20, color = 'text', style }) {
   const { colors } = useTheme();
   const ink = colors[color] ?? color;
-  return (
-    <View aria-hidden style={[{ width: size, height: size }, style]}>
-      {OWN_ICONS[name] ? (
+  if (OWN_ICONS[name]) {
+    return (
+      <View aria-hidden style={style}>
         <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
           <Path
             d={OWN_ICONS[name]}
@@ -27,25 +27,39 @@ export function Icon({ name, size = 20, color = 'text', style }) {
             strokeLinejoin="round"
           />
         </Svg>
-      ) : (
-        <Feather name={name} size={size} color={ink} />
-      )}
-    </View>
+      </View>
+    );
+  }
+  // Feather's own component is three deep, and a screen has dozens of icons.
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={[glyph(size), inkOf(ink), style]}>
+      {String.fromCodePoint(Feather.glyphMap[name] ?? Feather.glyphMap.circle)}
+    </Text>
   );
 }
 
 /** An icon on a tinted tile. */
 export function IconTile({ name, tone = 'success', size = 40 }) {
   const { ink, fill } = useTheme().tones[tone];
-  const tile = {
-    width: size,
-    height: size,
-    borderRadius: Math.max(radius.md, size * 0.3),
-    backgroundColor: fill,
-  };
   return (
-    <View style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View style={[tile(size), fillOf(fill)]}>
       <Icon name={name} size={Math.round(size / 2)} color={ink} />
     </View>
   );
 }
+
+const glyph = stylesBy(
+  (size) => ({ fontFamily: Feather.getFontFamily(), fontSize: size, width: size, height: size }),
+  [13, 14, 15, 16, 18, 20, 21, 22],
+);
+
+const tile = stylesBy(
+  (size) => ({
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Math.max(radius.md, size * 0.3),
+  }),
+  [36, 40],
+);

@@ -1,4 +1,4 @@
-import { radius, size as sizes, useTheme } from '../../styles';
+import { fillOf, radius, size as sizes, stylesBy, useTheme } from '../../styles';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -28,14 +28,9 @@ export function IconButton({
 }) {
   const { colors } = useTheme();
   const { fill, ink } = VARIANTS[variant];
-  const shape = {
-    width: size,
-    height: size,
-    backgroundColor: colors[fill],
-    opacity: rest.disabled ? 0.4 : 1,
-  };
+  const look = [round(size), fillOf(colors[fill]), rest.disabled && DISABLED, style];
   return (
-    <Touchable haptic="tap" aria-label={label} style={[ROUND, shape, style]} {...rest}>
+    <Touchable haptic="tap" aria-label={label} style={look} {...rest}>
       <Icon name={icon} size={Math.round(size / 2)} color={ink} />
       <Badge count={badge} />
       {children}
@@ -43,4 +38,15 @@ export function IconButton({
   );
 }
 
-const ROUND = { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' };
+const DISABLED = { opacity: 0.4 };
+
+const round = stylesBy(
+  (size) => ({
+    width: size,
+    height: size,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  }),
+  [sizes.target],
+);

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '../../styles';
+import { fillOf, makeStyles, useTheme } from '../../styles';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -17,10 +17,7 @@ export function Notice({ tone = 'info', icon = ICON_OF_TONE[tone], title, messag
   const styles = useStyles();
   if (!title && !message) return null;
   return (
-    <Stack
-      role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: fill }, style]}
-    >
+    <Stack role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, fillOf(fill), style]}>
       <Row gap={10} align="flex-start">
         <Icon name={icon} size={18} color={ink} />
         <Stack flex gap={2}>

@@ -1,4 +1,4 @@
-import { makeStyles, useTheme } from '../../styles';
+import { fillOf, makeStyles, useTheme } from '../../styles';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ export function Pill({ label, icon, tone = 'neutral', style }) {
   const { ink, fill } = useTheme().tones[tone];
   const styles = useStyles();
   return (
-    <Row gap={5} style={[styles.pill, { backgroundColor: fill }, style]}>
+    <Row gap={5} style={[styles.pill, fillOf(fill), style]}>
       {icon && <Icon name={icon} size={13} color={ink} />}
       <Text variant="caption" color={ink}>
         {label}

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { useSpring } from '../../hooks/useSpring';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, space } from '../../styles';
 import { Button } from './Button';
+import { AfterPaint } from './Deferred';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './Keyboard';
 import { Row } from './Layout';
@@ -75,7 +76,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
                 {subtitle}
               </Text>
             )}
-            {children}
+            <AfterPaint>{children}</AfterPaint>
           </Lockable>
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
         </Animated.View>

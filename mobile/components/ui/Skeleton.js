@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { NATIVE_DRIVER } from '../../hooks/useSpring';
+import { useTranslation } from '../../localization/useTranslation';
 import { radius, useTheme } from '../../styles';
 import { Card } from './Card';
 import { Row, Stack } from './Layout';

@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { makeStyles, useTheme } from '../../styles';
+import { inkOf, makeStyles, stylesBy, useTheme } from '../../styles';
 
 /**
  * @param variant hero, title, heading, strong, body, label, small or caption
@@ -11,10 +11,12 @@ export function Text({ variant = 'body', color = 'text', align, style, ...rest }
   return (
     <NativeText
       maxFontSizeMultiplier={1.8}
-      style={[styles.base, styles[variant], { color: colors[color] ?? color, textAlign: align }, style]}
+      style={[styles.base, styles[variant], inkOf(colors[color] ?? color), aligned(align), style]}
       {...rest}
     />
   );
 }
+
+const aligned = stylesBy((textAlign) => ({ textAlign }), ['center', 'right']);
 
 const useStyles = makeStyles(({ type }) => ({ ...type, base: { flexShrink: 1 } }));

@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpring } from '../../hooks/useSpring';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { makeStyles } from '../../styles';
 import { IconTile } from './Icon';

@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, Segmented } from './Chip';
 export { Choices } from './Choices';
+export { AfterPaint, Unhurried } from './Deferred';
 export { Field, FieldError } from './Field';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addressKey } from '#domain/address.js';
 import { datesRefusal } from '#domain/booking-dates.js';
 import { formatPhone, parsePhone } from '#domain/contact.js';
 import { startingPin } from '#domain/pin.js';
 import { pricesFor, quoteRental } from '#domain/quote.js';
 import { refusalText } from '#domain/refusal.js';
+import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { useGetOfferQuery, useGetQuoteQuery, useLazyGeocodeQuery } from '../../store/endpoints/booking';
 import { useRentalCalendar } from '../useRentalCalendar';

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useTranslation } from '../../localization/useTranslation';
 import { isUnsettled, newIdempotencyKey } from '../../services/api/idempotency';
 import { haptics } from '../../services/haptics';
 import { api } from '../../store/api';

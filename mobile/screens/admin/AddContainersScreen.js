@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { suggestCodes } from '#domain/container-codes.js';
 import { MAX_ADDED_AT_ONCE, MAX_CODE_LENGTH, newContainers } from '#domain/schemas/fleet.js';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { SizeChoice } from '../../components/fleet/SizeChoice';
 import { Button, Field, IconButton, Notice, Row, Section, Stack, Text } from '../../components/ui';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useListSizesQuery } from '../../store/endpoints/catalog';
 import { useAddContainersMutation, useListContainersQuery } from '../../store/endpoints/containers';

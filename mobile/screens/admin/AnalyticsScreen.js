@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { lastDays } from '#domain/report-ranges.js';
 import { DEFAULT_REPORT_DAYS } from '#domain/schemas/reports.js';
 import { EmptyState, QueryState, Screen } from '../../components/common';
@@ -10,6 +9,7 @@ import { Figures } from '../../components/reports/Figures';
 import { RangeChooser } from '../../components/reports/RangeChooser';
 import { IconButton, Sheet, Text } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetAnalyticsQuery } from '../../store/endpoints/reports';
 
 const nothingHappened = ({ orders, revenueCents, containerDaysOut, activity }) =>

@@ -1,5 +1,4 @@
 import { getCalendars } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
 import { newBusinessForm } from '#domain/schemas/setup-forms.js';
 import { Screen } from '../../components/common';
 import { BusinessBasics } from '../../components/setup/BusinessBasics';
@@ -7,6 +6,7 @@ import { BLANK_ZONE, filledZones, FirstZones } from '../../components/setup/Firs
 import { LeaveQuestion } from '../../components/setup/LeaveQuestion';
 import { Button, Card, Field, Notice, ValueRow } from '../../components/ui';
 import { useForm } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useCreateBusinessMutation } from '../../store/endpoints/account';
 
 const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'America/Chicago';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { ContactButtons } from '../../components/dispatch/ContactButtons';
 import { CustomerProfile } from '../../components/dispatch/CustomerProfile';
 import { JobList } from '../../components/dispatch/JobList';
 import { Button, Section } from '../../components/ui';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetCustomerQuery } from '../../store/endpoints/customers';
 import { useListJobsInfiniteQuery } from '../../store/endpoints/jobs';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { List } from '../../components/common/List';
 import { Card, MenuRow, Pill, SearchField } from '../../components/ui';
 import { useDebounced, useFormat } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListCustomersInfiniteQuery } from '../../store/endpoints/customers';
 
 export default function CustomersScreen({ navigation }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { CrewRow } from '../../components/crew/CrewRow';
 import { CrewSheet } from '../../components/crew/CrewSheet';
@@ -7,6 +6,7 @@ import { OpenInvites } from '../../components/crew/OpenInvites';
 import { Button, Menu, Section } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useInviteCrew } from '../../hooks/useInviteCrew';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListDriversQuery } from '../../store/endpoints/people';
 
 export default function DriversScreen() {

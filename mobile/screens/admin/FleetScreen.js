@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { List } from '../../components/common/List';
 import { ContainerCard } from '../../components/fleet/ContainerCard';
 import { ContainerSheet } from '../../components/fleet/ContainerSheet';
 import { FleetCalendar } from '../../components/fleet/FleetCalendar';
 import { IconButton, Segmented } from '../../components/ui';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListContainersQuery } from '../../store/endpoints/containers';
 
 const VIEWS = ['containers', 'availability'];

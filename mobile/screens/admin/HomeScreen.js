@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { JobCard } from '../../components/cards/JobCard';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { AlertGroup } from '../../components/dispatch/AlertGroup';
@@ -7,8 +6,9 @@ import { HomeCounts } from '../../components/dispatch/HomeCounts';
 import { useJobActions } from '../../components/dispatch/useJobActions';
 import { Bell } from '../../components/notifications/Bell';
 import { SetupChecklist } from '../../components/setup/SetupChecklist';
-import { Button, Row, Section } from '../../components/ui';
+import { Button, Row, Section, Unhurried } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetHomeQuery } from '../../store/endpoints/home';
 
 // A driver may be waiting on these, so they come before new requests.
@@ -25,13 +25,15 @@ export default function HomeScreen({ navigation }) {
       subtitle={format.day(home.data?.today ?? business.today)}
       right={<Bell />}
       header={<HomeCounts counts={home.data?.counts} />}
+      sheet={sheet}
       onRefresh={home.refetch}
     >
       {home.data && <SetupChecklist booked={home.data.booked} />}
-      <QueryState query={home}>
-        {(data) => <Today home={data} navigation={navigation} onAction={run} />}
-      </QueryState>
-      {sheet}
+      <Unhurried>
+        <QueryState query={home}>
+          {(data) => <Today home={data} navigation={navigation} onAction={run} />}
+        </QueryState>
+      </Unhurried>
     </Screen>
   );
 }

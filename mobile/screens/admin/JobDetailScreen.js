@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { QueryState, Screen, StatusPill } from '../../components/common';
 import { ContactButtons } from '../../components/dispatch/ContactButtons';
 import { JobFacts } from '../../components/dispatch/detail/JobFacts';
@@ -11,7 +10,8 @@ import { PaymentPill } from '../../components/dispatch/PaymentPill';
 import { useJobActions } from '../../components/dispatch/useJobActions';
 import { DocumentList } from '../../components/documents/DocumentList';
 import { Timeline } from '../../components/jobs/Timeline';
-import { Row, Section } from '../../components/ui';
+import { Row, Section, Unhurried } from '../../components/ui';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetJobQuery } from '../../store/endpoints/jobs';
 
 export default function JobDetailScreen({ route }) {
@@ -27,6 +27,7 @@ export default function JobDetailScreen({ route }) {
       subtitle={job?.customerName}
       right={job && <ContactButtons name={job.customerName} phone={job.contactPhone} />}
       footer={job && <JobFooter {...part} />}
+      sheet={sheet}
       onRefresh={query.refetch}
     >
       <QueryState query={{ ...query, data: job }}>
@@ -36,21 +37,22 @@ export default function JobDetailScreen({ route }) {
               <StatusPill status={job.status} />
               <PaymentPill state={job.paymentState} />
             </Row>
-            <JobNotices {...part} />
-            <JobSite {...part} />
-            <JobFacts {...part} />
-            <JobMoney job={job} />
-            <Section title={t('dispatch.job.documents')}>
-              <DocumentList job={job} />
-            </Section>
-            <Section title={t('dispatch.job.timeline')}>
-              <Timeline job={job} />
-            </Section>
-            <JobTerms terms={job.terms} />
+            <Unhurried>
+              <JobNotices {...part} />
+              <JobSite {...part} />
+              <JobFacts {...part} />
+              <JobMoney job={job} />
+              <Section title={t('dispatch.job.documents')}>
+                <DocumentList job={job} />
+              </Section>
+              <Section title={t('dispatch.job.timeline')}>
+                <Timeline job={job} />
+              </Section>
+              <JobTerms terms={job.terms} />
+            </Unhurried>
           </>
         )}
       </QueryState>
-      {sheet}
     </Screen>
   );
 }

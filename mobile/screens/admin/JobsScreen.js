@@ -1,11 +1,11 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { ActiveFilters } from '../../components/dispatch/ActiveFilters';
 import { FilterSheet } from '../../components/dispatch/FilterSheet';
 import { JobList } from '../../components/dispatch/JobList';
-import { IconButton, Row, SearchField, Segmented } from '../../components/ui';
+import { IconButton, Row, SearchField, Segmented, Unhurried } from '../../components/ui';
+import { useSheet } from '../../hooks';
 import { JOB_TABS, useJobFilters } from '../../hooks/useJobFilters';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetHomeQuery } from '../../store/endpoints/home';
 import { useListJobsInfiniteQuery } from '../../store/endpoints/jobs';
 
@@ -15,10 +15,15 @@ const NARROWING = ['view', 'from', 'to', 'driverId', 'zoneId'];
 export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { filters, change, query } = useJobFilters(route.params);
-  const [filtering, setFiltering] = useState(false);
+  const { sheet, show, close } = useSheet();
   const jobs = useListJobsInfiniteQuery(query);
   const neverBooked = useGetHomeQuery().data?.booked === false;
   const narrowed = NARROWING.some((name) => filters[name]);
+
+  function apply(chosen) {
+    close();
+    change(chosen);
+  }
 
   const buttons = (
     <>
@@ -48,7 +53,7 @@ export default function JobsScreen({ navigation, route }) {
         variant="header"
         icon="sliders"
         label={t('dispatch.filter.title')}
-        onPress={() => setFiltering(true)}
+        onPress={() => show(<FilterSheet filters={filters} onApply={apply} onClose={close} />)}
       />
     </Row>
   );
@@ -90,24 +95,16 @@ export default function JobsScreen({ navigation, route }) {
   }
 
   return (
-    <Screen scroll={false} title={t('common.tabs.Jobs')} right={buttons} header={search}>
-      {/* Another filter's jobs never stand in for these while they load. */}
-      <JobList
-        query={{ ...jobs, data: jobs.currentData }}
-        header={tabs}
-        collecting={filters.tab === 'unpaid'}
-        empty={empty}
-      />
-      {filtering && (
-        <FilterSheet
-          filters={filters}
-          onClose={() => setFiltering(false)}
-          onApply={(chosen) => {
-            change(chosen);
-            setFiltering(false);
-          }}
+    <Screen scroll={false} title={t('common.tabs.Jobs')} right={buttons} header={search} sheet={sheet}>
+      <Unhurried>
+        {/* Another filter's jobs never stand in for these while they load. */}
+        <JobList
+          query={{ ...jobs, data: jobs.currentData }}
+          header={tabs}
+          collecting={filters.tab === 'unpaid'}
+          empty={empty}
         />
-      )}
+      </Unhurried>{' '}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { CatalogSection } from '../../components/catalog/CatalogSection';
 import { RulesSection } from '../../components/catalog/RulesSection';
 import { Screen } from '../../components/common';
+import { useTranslation } from '../../localization/useTranslation';
 
 export default function PricingScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Screen } from '../../components/common';
 import { Button, Card, Row, Stack, Text } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useShare } from '../../hooks/useShare';
+import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 
 export default function ShareCodeScreen() {

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Screen } from '../../components/common';
 import { SkeletonCards } from '../../components/ui';
 import { useJoin } from '../../hooks/useJoin';
+import { useTranslation } from '../../localization/useTranslation';
 import { isUnsettled } from '../../services/api/idempotency';
 
 /** Where a business's link or an invite lands. It joins at once, and stays only to explain a failure. */

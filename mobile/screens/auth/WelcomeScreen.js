@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { firstName } from '#domain/text.js';
 import { Hero } from '../../components/auth/Hero';
@@ -7,6 +6,7 @@ import { JoinSheet } from '../../components/auth/JoinSheet';
 import { Screen } from '../../components/common';
 import { Button, Card, MenuRow, Row, Stack } from '../../components/ui';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { signOut } from '../../store/endpoints/session';
 
 const CHOICES = [

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Confirmation } from '../../components/booking/Confirmation';
 import { Declined } from '../../components/booking/Declined';
 import { Unanswered } from '../../components/booking/Unanswered';
@@ -10,6 +9,7 @@ import { useSession } from '../../hooks';
 import { useBookingFlow } from '../../hooks/booking/useBookingFlow';
 import { useBookingStart } from '../../hooks/booking/useBookingStart';
 import { useCheckout } from '../../hooks/booking/useCheckout';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 
 /** A customer's booking, or a phone booking by staff. It takes `{fromJobId}` to book again, or `{customerId}`. */

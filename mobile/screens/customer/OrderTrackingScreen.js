@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { amountDue } from '#domain/job-actions.js';
 import { QueryState, Screen } from '../../components/common';
 import { ContactButtons } from '../../components/dispatch/ContactButtons';
@@ -10,8 +9,9 @@ import { AgreedTerms, OrderPlace, OrderPrice } from '../../components/orders/Ord
 import { LinkedOrders, OrderPrompts } from '../../components/orders/OrderPrompts';
 import { OrderStatus } from '../../components/orders/OrderStatus';
 import { CancelSheet, ExtendSheet, PaySheet, PickupSheet, SwapSheet } from '../../components/sheets';
-import { Button, Section } from '../../components/ui';
+import { Button, Section, Unhurried } from '../../components/ui';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetJobQuery } from '../../store/endpoints/jobs';
 import { useGetConfigQuery } from '../../store/endpoints/session';
 
@@ -66,17 +66,19 @@ function OrderTracking({ id, sheet, navigation }) {
           <>
             <OrderPrompts job={job} takesCards={takesCards} onSheet={setOpenSheet} />
             <OrderStatus job={job} />
-            <OrderChanges job={job} onSheet={setOpenSheet} />
-            <LinkedOrders job={job} />
-            <OrderPlace job={job} />
-            <OrderPrice job={job} />
-            <Section title={t('orders.documents')}>
-              <DocumentList job={job} />
-            </Section>
-            <Section title={t('orders.timeline')}>
-              <Timeline job={job} />
-            </Section>
-            {job.terms && <AgreedTerms terms={job.terms} />}
+            <Unhurried>
+              <OrderChanges job={job} onSheet={setOpenSheet} />
+              <LinkedOrders job={job} />
+              <OrderPlace job={job} />
+              <OrderPrice job={job} />
+              <Section title={t('orders.documents')}>
+                <DocumentList job={job} />
+              </Section>
+              <Section title={t('orders.timeline')}>
+                <Timeline job={job} />
+              </Section>
+              {job.terms && <AgreedTerms terms={job.terms} />}
+            </Unhurried>
             {Sheet && <Sheet job={job} onClose={closeSheet} />}
           </>
         )}

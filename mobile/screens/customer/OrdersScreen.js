@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { List } from '../../components/common/List';
 import { Bell } from '../../components/notifications/Bell';
 import { OrderCard } from '../../components/orders/OrderCard';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useListJobsInfiniteQuery } from '../../store/endpoints/jobs';
 import { currentFirst } from '../../utils/orders';
 
@@ -20,6 +20,10 @@ export default function OrdersScreen({ navigation }) {
     [navigation],
   );
   const bookAgain = useCallback(({ id }) => navigation.navigate('Booking', { fromJobId: id }), [navigation]);
+  const renderItem = useCallback(
+    ({ item }) => <OrderCard job={item} onOpen={open} onBookAgain={bookAgain} />,
+    [bookAgain, open],
+  );
   const book = { title: t('orders.book'), icon: 'plus', onPress: () => navigation.navigate('Booking') };
 
   return (
@@ -35,7 +39,7 @@ export default function OrdersScreen({ navigation }) {
             action={book}
           />
         }
-        renderItem={({ item }) => <OrderCard job={item} onOpen={open} onBookAgain={bookAgain} />}
+        renderItem={renderItem}
       />
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isApproximate } from '#domain/pin.js';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { LinkOutcome } from '../../components/pay-link/LinkOutcome';
@@ -7,6 +6,7 @@ import { LinkPayment } from '../../components/pay-link/LinkPayment';
 import { LinkPin } from '../../components/pay-link/LinkPin';
 import { LinkReceipt } from '../../components/pay-link/LinkReceipts';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetPayLinkQuery } from '../../store/endpoints/payLinks';
 import { useGetConfigQuery } from '../../store/endpoints/session';
 

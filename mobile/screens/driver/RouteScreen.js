@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { addDays } from '#domain/dates.js';
@@ -12,9 +11,10 @@ import { StopList } from '../../components/route/StopList';
 import { mapStops, miles } from '../../components/route/stopText';
 import { UnsentChanges } from '../../components/route/UnsentChanges';
 import { useStopSteps } from '../../components/route/useStopSteps';
-import { Button, Section, Segmented } from '../../components/ui';
+import { Button, Section, Segmented, Unhurried } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
 import { useDriverRoute } from '../../hooks/useDriverRoute';
+import { useTranslation } from '../../localization/useTranslation';
 import { prefetch } from '../../services/prefetch';
 import { selectUnsent } from '../../store/outbox/slice';
 import { size } from '../../styles';
@@ -44,18 +44,18 @@ export default function RouteScreen({ navigation, route: { params } }) {
       }
       subtitle={[day && dayText(day), isOwn && sent].filter(Boolean).join(' · ')}
       right={!isStaff && <Bell />}
+      sheet={steps.sheet}
       onRefresh={query.refetch}
     >
       <UnsentChanges />
       <QueryState query={query}>
         {() => (
-          <>
+          <Unhurried>
             <DayChoice route={route} value={daysAhead} onChange={setDaysAhead} />
             <Day route={route} day={day} steps={steps} isOwn={isOwn} navigation={navigation} />
-          </>
+          </Unhurried>
         )}
       </QueryState>
-      {steps.sheet}
     </Screen>
   );
 }

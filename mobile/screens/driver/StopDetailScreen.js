@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { canDo } from '#domain/job-actions.js';
 import { nextDriverMove } from '#domain/job-status.js';
 import { EmptyState, QueryState, Screen } from '../../components/common';
@@ -7,9 +6,10 @@ import { StopLoad, StopPhotos, StopPlace } from '../../components/route/StopFact
 import { stopTitle } from '../../components/route/stopText';
 import { UnsentChanges } from '../../components/route/UnsentChanges';
 import { useStopSteps } from '../../components/route/useStopSteps';
-import { Button, Stack } from '../../components/ui';
+import { Button, Stack, Unhurried } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
 import { useStop } from '../../hooks/useDriverRoute';
+import { useTranslation } from '../../localization/useTranslation';
 
 export default function StopDetailScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
@@ -23,6 +23,7 @@ export default function StopDetailScreen({ navigation, route: { params } }) {
       title={job ? stopTitle(t, job) : t('driver.stop.title')}
       subtitle={job?.nextStopDate && `#${job.number} · ${shortDay(job.nextStopDate)}`}
       footer={job && mainAction(job, steps, t)}
+      sheet={steps.sheet}
       onRefresh={query.refetch}
     >
       <UnsentChanges jobId={params.id} />
@@ -36,16 +37,16 @@ export default function StopDetailScreen({ navigation, route: { params } }) {
       ) : (
         <QueryState query={query}>
           {() => (
-            <>
+            <Unhurried>
+              {' '}
               <StopPlace job={job} today={route.today} />
               <StopLoad job={job} />
               <Reports job={job} route={route} steps={steps} />
               <StopPhotos job={job} />
-            </>
+            </Unhurried>
           )}
         </QueryState>
       )}
-      {steps.sheet}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useContext, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { refusalText } from '#domain/refusal.js';
@@ -14,6 +13,7 @@ import { mapStops, miles } from '../../components/route/stopText';
 import { Button, ConfirmSheet, Notice, Row, Text } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useDriverRoute } from '../../hooks/useDriverRoute';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { space } from '../../styles';
 

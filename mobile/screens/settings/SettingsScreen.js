@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { BusinessSwitcher, StaffLinks } from '../../components/settings/BusinessMenus';
@@ -7,6 +6,7 @@ import { Preferences } from '../../components/settings/Preferences';
 import { ProfileSection } from '../../components/settings/ProfileSection';
 import { Text } from '../../components/ui';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

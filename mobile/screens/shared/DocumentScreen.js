@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../../components/common';
 import { DocumentView } from '../../components/documents/DocumentView';
 import { useMailDocument, useShareDocument } from '../../components/documents/useDocumentActions';
 import { Button, Notice, Row } from '../../components/ui';
 import { useSession } from '../../hooks';
+import { useTranslation } from '../../localization/useTranslation';
 import { useGetDocumentQuery } from '../../store/endpoints/documents';
 
 export default function DocumentScreen({ route: { params } }) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
 import { List } from '../../components/common/List';
 import { NoticeCard } from '../../components/notifications/NoticeCard';
 import { Button, Row, Text } from '../../components/ui';
 import { useOpenNotice } from '../../hooks/useOpenNotice';
+import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import {
   useCountUnreadQuery,

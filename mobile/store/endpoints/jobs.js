@@ -68,10 +68,15 @@ export const {
   usePreviewJobActionQuery,
 } = jobsApi;
 
+/** Resolves once the job is in the cache, or to `{error}`. */
+export const loadJob = (id) => (dispatch, getState) =>
+  cachedJob(getState(), id) ? {} : dispatch(jobsApi.endpoints.getJob.initiate(id, { subscribe: false }));
+
+const cachedJob = (state, id) => jobsApi.endpoints.getJob.select(id)(state).data;
+
 /** Puts a Job from a reply or the socket wherever it shows, unless a newer version is there already. */
 export const storeJob = (job) => (dispatch, getState) => {
-  const cached = jobsApi.endpoints.getJob.select(job.id)(getState()).data;
-  if (cached?.version > job.version) return;
+  if (cachedJob(getState(), job.id)?.version > job.version) return;
   dispatch(jobsApi.util.upsertQueryEntries([{ endpointName: 'getJob', arg: job.id, value: job }]));
 
   for (const filters of jobsApi.util.selectCachedArgsForQuery(getState(), 'listJobs')) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { daysBetween } from '#domain/dates.js';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { isOffered } from '../../../utils/staffActions';
 import { Menu, MenuRow } from '../../ui';
 

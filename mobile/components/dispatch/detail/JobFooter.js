@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { size } from '../../../styles';
 import { actionLabel, isOffered, nextStaffAction, STAFF_ACTIONS } from '../../../utils/staffActions';
 import { Button, IconButton, Row } from '../../ui';

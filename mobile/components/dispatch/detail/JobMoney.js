@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { PriceLines } from '../../payment/PriceLines';
 import { Card, Divider, Row, Section, Stack, Text, ValueRow } from '../../ui';
 

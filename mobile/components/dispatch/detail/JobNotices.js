@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { isOut } from '#domain/job-status.js';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { useGetHomeQuery } from '../../../store/endpoints/home';
 import { isOffered } from '../../../utils/staffActions';
 import { Photo } from '../../photos';

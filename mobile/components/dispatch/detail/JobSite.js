@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../localization/useTranslation';
 import { makeStyles } from '../../../styles';
 import { isOffered } from '../../../utils/staffActions';
 import { PinMap } from '../../map';

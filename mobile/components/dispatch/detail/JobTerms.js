@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { Card, Section, Text } from '../../ui';
 
 /** The text that was agreed at booking, whatever the business's terms say now. */

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../localization/useTranslation';
 import { useGetConfigQuery } from '../../../store/endpoints/session';
 import { actionLabel, STAFF_ACTIONS } from '../../../utils/staffActions';
 import { useResendInvoice } from '../../documents/DocumentList';

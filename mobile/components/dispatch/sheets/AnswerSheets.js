@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
 import { declineForm } from '#domain/schemas/dispatch.js';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { toast } from '../../../services/toast';
 import { ActionSheet } from '../../sheets';
 import { Card, Chip, Field, Notice, Row, Text } from '../../ui';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { later } from '#domain/dates.js';
 import { nextStop } from '#domain/job-status.js';
 import { useSession } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { toast } from '../../../services/toast';
 import { useListContainersQuery } from '../../../store/endpoints/containers';
 import { useJobActionMutation } from '../../../store/endpoints/jobs';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
 import { listedFeeForm, ownFeeForm, weightForm } from '#domain/schemas/dispatch.js';
 import { feeDecision } from '#domain/schemas/jobs.js';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { useListFeeTypesQuery } from '../../../store/endpoints/catalog';
 import { NO_WEIGHT, WeightField } from '../../jobs/WeightField';
 import { Photo } from '../../photos';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { pinOf } from '#domain/pin.js';
 import { LIMITS } from '#domain/schemas/common.js';
 import { useDebounced, useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { useGeocodeQuery } from '../../../store/endpoints/booking';
 import { PinEditor } from '../../map';
 import { ActionSheet } from '../../sheets';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../localization/useTranslation';
 import { toast } from '../../../services/toast';
 import { useGetJobQuery } from '../../../store/endpoints/jobs';
 import { CancelSheet, ExtendSheet, PaySheet, PickupSheet, SwapSheet } from '../../sheets';

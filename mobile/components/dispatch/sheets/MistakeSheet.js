@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { standingEntries } from '#domain/job-actions.js';
 import { LIMITS } from '#domain/schemas/common.js';
 import { voidReason } from '#domain/schemas/jobs.js';
 import { useFormat } from '../../../hooks';
+import { useTranslation } from '../../../localization/useTranslation';
 import { ActionSheet } from '../../sheets';
 import { Choices, Field, Text } from '../../ui';
 import { useTyped } from './useTyped';

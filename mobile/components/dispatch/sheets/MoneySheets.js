@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/schemas/common.js';
 import { discountForm, paymentForm, refundForm } from '#domain/schemas/dispatch.js';
+import { useTranslation } from '../../../localization/useTranslation';
 import { dollarsText } from '../../../utils/format';
 import { ActionSheet } from '../../sheets';
 import { Chip, Field, Notice, Row, Segmented } from '../../ui';

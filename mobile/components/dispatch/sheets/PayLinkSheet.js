@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat, useSession } from '../../../hooks';
 import { useShare } from '../../../hooks/useShare';
+import { useTranslation } from '../../../localization/useTranslation';
 import { useCreatePayLinkMutation } from '../../../store/endpoints/payLinks';
 import { QueryState } from '../../common';
 import { Button, Card, Row, Sheet, Skeleton, Text } from '../../ui';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { addDays, daysBetween, earlier } from '#domain/dates.js';
+import { useTranslation } from '../../../localization/useTranslation';
 import { RentalDates, useRentalCalendar } from '../../calendar';
 import { QueryState } from '../../common';
 import { ActionSheet } from '../../sheets';

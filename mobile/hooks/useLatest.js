@@ -1,0 +1,8 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** A function that never changes and calls the latest `handler`, so that a memoised child is not redrawn for it. */
+export function useLatest(handler) {
+  const latest = useRef(handler);
+  useLayoutEffect(() => void (latest.current = handler));
+  return useCallback((...args) => latest.current(...args), []);
+}
