@@ -50,7 +50,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['mobile/**/*.test.js', 'mobile/testing/**', 'mobile/__mocks__/**'],
+    files: ['mobile/**/*.test.js', 'mobile/{testing,bundling}/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
     rules: { 'import/no-restricted-paths': 'off' },
   },

@@ -1,7 +1,7 @@
 import { allSent, setOffline, stopCard, stopToday, WORKING_DAY } from './support/driving.js';
 import { expect, expectAccessible, readyForOffline, shoot, tap, test } from './support/fixtures.js';
 
-test.use(WORKING_DAY);
+test.use({ ...WORKING_DAY, haulerOptions: { ...WORKING_DAY.haulerOptions, containers: 6 } });
 
 const SITES = [
   { address: '1 South St, Austin, TX 78701', lat: 30.22, lng: -97.75 },
@@ -20,20 +20,22 @@ const expectSavedOrder = (hauler, jobs) =>
     .poll(async () => (await hauler.driver.get('/route')).items.map(({ number }) => number))
     .toEqual(jobs.map(({ number }) => number));
 
-async function dragByTouch(page, handle, target) {
-  const [from, to] = [await handle.boundingBox(), await target.boundingBox()];
+/** Drags `handle` by touch to the height `y`, and lets go once `arrived` has resolved. */
+async function dragByTouch(page, handle, y, arrived) {
+  await handle.hover();
+  const from = await handle.boundingBox();
   const session = await page.context().newCDPSession(page);
-  const touch = (type, y) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: from.x + 10, y }] : [] });
+  const touch = (type, at) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: at ? [{ x: from.x + 10, y: at }] : [] });
   await touch('touchStart', from.y + 10);
-  await page.waitForTimeout(400);
-  for (let step = 1; step <= 20; step += 1) {
-    await touch('touchMove', from.y + 10 + ((to.y - from.y) * step) / 20);
-    await page.waitForTimeout(30);
-  }
-  await page.waitForTimeout(400);
+  for (let step = 1; step <= 20; step += 1)
+    await touch('touchMove', from.y + 10 + ((y - from.y) * step) / 20);
+  await arrived();
   await touch('touchEnd');
 }
+
+const handleOf = (page, job) => page.getByTestId(`drag-${job.number}`);
+const topOf = async (handle) => (await handle.boundingBox()).y;
 
 test("staff drag a driver's stops into order, and the driver sees it", async ({ openApp, hauler }) => {
   const [south, north, middle] = await threeStops(hauler);
@@ -45,13 +47,32 @@ test("staff drag a driver's stops into order, and the driver sees it", async ({ 
   const owner = await openApp(hauler.owner, `route?driverId=${hauler.driver.user.id}`);
   await expect(owner.getByRole('heading', { name: "Dana Driver's route" })).toBeVisible();
   await tap(owner, 'Reorder');
-  const handleOf = (job) => owner.getByTestId(`drag-${job.number}`);
-  await handleOf(south).hover();
-  await dragByTouch(owner, handleOf(north), handleOf(south));
+  await handleOf(owner, south).hover();
+  const first = await topOf(handleOf(owner, south));
+  await dragByTouch(owner, handleOf(owner, north), first, async () => {
+    // The other stop makes room before the drop.
+    await expect.poll(() => topOf(handleOf(owner, south))).toBeGreaterThan(first + 50);
+  });
   await tap(owner, 'Save order');
 
   await expectSavedOrder(hauler, [north, south, middle]);
   await expect(stopCard(driver, north.address)).toHaveAccessibleName(/^1 /);
+});
+
+test('a stop held at the edge scrolls the list to its end', async ({ openApp, hauler }) => {
+  const jobs = [...(await threeStops(hauler)), ...(await threeStops(hauler))];
+  const driver = await openApp(hauler.driver, '', { viewport: { width: 360, height: 640 } });
+  await tap(driver, 'Reorder');
+  const [first, last] = [jobs[0], jobs.at(-1)].map((job) => handleOf(driver, job));
+  await first.hover();
+  await expect(last).not.toBeInViewport();
+
+  await dragByTouch(driver, first, 560, () =>
+    expect.poll(async () => (await topOf(first)) - (await topOf(last))).toBeGreaterThan(50),
+  );
+  await expect(first).toBeInViewport();
+  await tap(driver, 'Save order');
+  await expectSavedOrder(hauler, [...jobs.slice(1), jobs[0]]);
 });
 
 test('an order made with the buttons offline is sent later, around a stop that came meanwhile', async ({

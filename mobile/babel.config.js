@@ -1,5 +1,10 @@
+const { PLUGINS, fingerprint } = require('./bundling/plugins');
+
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Jest can't run import() without experimental flags.
-  plugins: api.env('test') ? ['dynamic-import-node'] : [],
+  plugins: [
+    ...PLUGINS.map((plugin) => [plugin, { fingerprint }]),
+    // Jest can't run import() without experimental flags.
+    ...(api.env('test') ? ['dynamic-import-node'] : []),
+  ],
 });

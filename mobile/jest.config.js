@@ -13,7 +13,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.js'],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/bundling/jest-resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],

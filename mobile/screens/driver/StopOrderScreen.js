@@ -1,11 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useContext, useEffect, useMemo, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useEffect, useMemo, useState } from 'react';
 import { refusalText } from '#domain/refusal.js';
 import { arrange, routeMeters, stopsOn } from '#domain/route.js';
 import { suggestOrder } from '#domain/suggest-order.js';
-import { EmptyState, PageBottomInset, QueryState, Screen } from '../../components/common';
+import { EmptyState, QueryState, Screen } from '../../components/common';
 import { PinMap } from '../../components/map';
 import { SortableStops } from '../../components/route/SortableStops';
 import { useSaveChange } from '../../components/route/StopForm';
@@ -15,7 +13,6 @@ import { useSession } from '../../hooks';
 import { useDriverRoute } from '../../hooks/useDriverRoute';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
-import { space } from '../../styles';
 
 const idsOf = (stops) => stops.map(({ id }) => id);
 
@@ -89,21 +86,13 @@ export default function StopOrderScreen({ navigation, route: { params } }) {
 
 function Arranging({ order }) {
   const { t } = useTranslation();
-  const scrollRef = useAnimatedRef();
-  const paddingBottom = useContext(PageBottomInset);
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <Animated.ScrollView
-        ref={scrollRef}
-        contentContainerStyle={{ gap: space.ms, padding: space.md, paddingBottom }}
-      >
-        <PinMap stops={mapStops(order.stops)} height={140} />
-        <Text variant="small" color="quiet">
-          {t('driver.order.hint')}
-        </Text>
-        <SortableStops stops={order.stops} scrollRef={scrollRef} onChange={order.move} />
-      </Animated.ScrollView>
-    </GestureHandlerRootView>
+    <SortableStops stops={order.stops} onChange={order.move}>
+      <PinMap stops={mapStops(order.stops)} height={140} />
+      <Text variant="small" color="quiet">
+        {t('driver.order.hint')}
+      </Text>
+    </SortableStops>
   );
 }
 

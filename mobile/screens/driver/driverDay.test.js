@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { config } from '../../config';
 import { durableText } from '../../services/durableText';
 import { photoFiles } from '../../services/photoFiles';
@@ -127,14 +128,26 @@ test('a queue stored in format 1 is sent, and its refused change keeps its photo
   await waitFor(() => expect(keptPhotos()).toHaveLength(0));
 });
 
-test('stops are put in order with the buttons', async () => {
+async function dragFirstDown(job) {
+  const layout = { height: 100 };
+  for (const handle of await screen.findAllByTestId(/^drag-/, { includeHiddenElements: true })) {
+    fireEvent(handle, 'layout', { nativeEvent: { layout } });
+  }
+  const path = [300, 300, 340, 380, 380].map((absoluteY) => ({ absoluteY }));
+  await act(async () => fireGestureHandler(getByGestureTestId(`drag-${job.id}`), path));
+}
+
+test.each([
+  ['the buttons', (job) => press(`Move down: ${job.address}`)],
+  ['a drag', dragFirstDown],
+])('stops are put in order with %s', async (_way, moveDown) => {
   const { hauler, expectJob, job } = await dayWithOneStop('scheduled');
   const second = await hauler.book({ dropDate: hauler.day(0), address: '9 Oak Ave, Austin, TX 78701' });
   await hauler.takeTo(second, 'scheduled');
   await openApp(hauler.driver);
 
   await press('Reorder');
-  await press(`Move down: ${job.address}`);
+  await moveDown(job);
   await press('Save order');
   await expectJob({ stopOrder: 2 });
 });

@@ -1,7 +1,8 @@
-// Metro bundles all that a library's index exports. These are large parts that the app never calls, and that are
-// left out. The build stops if one has moved, or if any bundled file outside its library names one.
+// Large files that a library imports but that the app never reaches. They are bundled empty. The build stops if one
+// has moved, or if any bundled file outside its library names one. Prefer unused-exports.js, which is exact.
 const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
+const { isIn } = require('./places');
 
 const PHONES = ['android', 'ios'];
 const inside = (folder, names) => names.split(' ').map((name) => `${folder}/${name}`);
@@ -19,15 +20,10 @@ const UNUSED = [
     names: /\bz\.(locales|compile|(de)?serialize)\b|JSONSchema/,
   },
   {
+    // phone-plans.js leaves out the data that these need.
     library: 'libphonenumber-js',
-    parts: [
-      ...inside('min/exports', 'AsYouType.js PhoneNumberMatcher.js findPhoneNumbersInText.js'),
-      ...inside('es6', 'AsYouType.js PhoneNumberMatcher.js findPhoneNumbersInText.js legacy'),
-      ...inside('es6', 'searchPhoneNumbersInText.js formatIncompletePhoneNumber.js AsYouTypeFormatter.js'),
-      ...inside('es6', 'validatePhoneNumberLength.js isPossiblePhoneNumber.js isValidPhoneNumber.js'),
-    ],
-    names:
-      /AsYouType|PhoneNumberMatcher|(find|search)(Phone)?Numbers|formatIncomplete|PhoneNumberLength|is\w+PhoneNumber/,
+    parts: [],
+    names: /\.format(National|International|\()/,
   },
   {
     // Asked for only to draw a logo inside a QR code.
@@ -42,6 +38,13 @@ const UNUSED = [
     on: PHONES,
     parts: ['src/elements/filters'],
     names: /\b(Filter|Fe[A-Z]\w+)\b(?=[^;]*from 'react-native-svg')/,
+  },
+  {
+    // It imports these everywhere, and calls them only in a browser.
+    library: 'react-native-reanimated',
+    on: PHONES,
+    parts: inside('src', 'layoutReanimation/web common/web'),
+    names: /reanimated\/\S*\bweb\b/,
   },
   {
     library: 'react-native-svg',
@@ -91,54 +94,30 @@ const UNUSED = [
     ),
     names: /\bAnimated\.(Flat|Section)List\b/,
   },
-  {
-    library: 'react-native-reanimated',
-    on: PHONES,
-    parts: [
-      ...inside('src/layoutReanimation', 'defaultAnimations web'),
-      ...inside(
-        'src/layoutReanimation/defaultTransitions',
-        'CurvedTransition.ts EntryExitTransition.ts FadingTransition.ts JumpingTransition.ts SequencedTransition.ts',
-      ),
-      ...inside('src', 'screenTransition animation/decay component/PerformanceMonitor.tsx'),
-      ...inside('src', 'common/web ReanimatedModule/js-reanimated'),
-    ],
-    names:
-      /\b((Bounce|Fade|Flip|LightSpeed|Pinwheel|Roll|Rotate|Slide|Stretch|Zoom)(In|Out)|(Curved|EntryExit|Fading|Jumping|Sequenced)Transition|withDecay|PerformanceMonitor)|ScreenTransition/,
-  },
-  {
-    library: 'react-native-sortables',
-    on: PHONES,
-    parts: ['src/providers/flex', 'src/components/SortableFlex.tsx'],
-    names: /\bFlex\b|useFlexLayoutContext/,
-  },
-  {
-    library: 'react-native-keyboard-controller',
-    on: PHONES,
-    parts: inside('src/components', 'KeyboardChatScrollView KeyboardToolbar'),
-    names: /KeyboardChatScrollView|KeyboardToolbar/,
-  },
 ];
 
-const slashed = (file) => file.replaceAll(path.sep, '/');
-const isIn = (file, place) => `${slashed(file)}/`.includes(`/node_modules/${place}/`);
-
 for (const { library, parts } of UNUSED) {
-  const homes = [__dirname, path.dirname(__dirname)].map((root) => path.join(root, 'node_modules', library));
+  const homes = ['..', '../..'].map((root) => path.join(__dirname, root, 'node_modules', library));
   const moved = parts.find((part) => !homes.some((home) => existsSync(path.join(home, part))));
-  if (moved) throw new Error(`${library} no longer has ${moved}. Update metro-unused.config.js.`);
+  if (moved) throw new Error(`${library} no longer has ${moved}. Update bundling/unused-files.js.`);
 }
 
-/** Whether `file`, which `importer` asks for, is left out of this platform's bundle. */
-function isUnused(file, importer, platform) {
-  const rules = UNUSED.filter(({ library, on }) => isIn(file, library) && (!on || on.includes(platform)));
-  for (const { library, names, except } of rules) {
+const rulesFor = (file, platform) =>
+  UNUSED.filter(({ library, on }) => isIn(file, library) && (!on || on.includes(platform)));
+
+const isLeftOut = (file, platform) =>
+  rulesFor(file, platform).some(({ library, parts }) =>
+    parts.some((part) => isIn(file, `${library}/${part}`)),
+  );
+
+/** Throws if `importer`, which asks for `file`, names a part of that library that is left out. */
+function checkImporter(file, importer, platform) {
+  for (const { library, names, except } of rulesFor(file, platform)) {
     if (isIn(importer, library) || isIn(importer, except)) continue;
     const [name] = names.exec(readFileSync(importer, 'utf8')) ?? [];
     if (name)
-      throw new Error(`${importer} uses ${name}, which metro-unused.config.js leaves out of ${library}.`);
+      throw new Error(`${importer} uses ${name}, which bundling/unused-files.js leaves out of ${library}.`);
   }
-  return rules.some(({ library, parts }) => parts.some((part) => isIn(file, `${library}/${part}`)));
 }
 
-module.exports = { isUnused };
+module.exports = { checkImporter, isLeftOut };
