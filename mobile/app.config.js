@@ -29,6 +29,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHost && [`applinks:${linkHost}`],
+    // "Save Image" in the share sheet writes to the library in the app's name.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription },
     config: { usesNonExemptEncryption: false },
   },
   android: {

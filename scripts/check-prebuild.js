@@ -44,6 +44,7 @@ assert.deepEqual(matches(info, /<key>NS(\w+)UsageDescription</g), [
   'Camera',
   'LocationWhenInUse',
   'PhotoLibrary',
+  'PhotoLibraryAdd',
 ]);
 assert.doesNotMatch(info, /Allow \$\(PRODUCT_NAME\)/);
 assert.match(info, /<string>dumpsterhauling<\/string>/);

@@ -5,9 +5,6 @@ import examples from 'libphonenumber-js/examples.mobile.json';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import * as GestureHandler from 'react-native-gesture-handler';
-import * as Reanimated from 'react-native-reanimated';
-import * as Svg from 'react-native-svg';
 import { withoutFormats } from './phone-plans';
 import unusedExports from './unused-exports';
 import { checkImporter } from './unused-files';
@@ -17,15 +14,16 @@ const build = (code, filename = 'screen.js') =>
   transformSync(code, { filename, configFile: false, babelrc: false, plugins: [unusedExports] }).code;
 
 test('the tests run on the libraries as a phone gets them', () => {
-  const has = (library, names) => names.filter((name) => library[name] !== undefined);
-  expect(has(Reanimated, ['withTiming', 'withDecay', 'FadeIn'])).toEqual(['withTiming']);
-  expect(has(GestureHandler, ['Gesture', 'Swipeable'])).toEqual(['Gesture']);
-  expect(has(Svg, ['Path', 'SvgXml'])).toEqual(['Path']);
+  const has = (library, names) =>
+    names.filter((name) => jest.requireActual(`react-native-${library}`)[name] !== undefined);
+  expect(has('reanimated', ['withTiming', 'withDecay', 'FadeIn'])).toEqual(['withTiming']);
+  expect(has('gesture-handler', ['Gesture', 'Swipeable'])).toEqual(['Gesture']);
+  expect(has('svg', ['Path', 'SvgXml'])).toEqual(['Path']);
 });
 
 test.each([
   ["import { withTiming, FadeIn } from 'react-native-reanimated';", 'FadeIn'],
-  ["import { Trans as Rich } from 'react-i18next';", 'Trans'],
+  ["import { Swipeable as Row } from 'react-native-gesture-handler';", 'Swipeable'],
   ["export { AsYouType } from 'libphonenumber-js/min';", 'AsYouType'],
   ["import * as Motion from 'react-native-reanimated'; Motion.withRepeat();", 'withRepeat'],
   ["const { Swipeable } = require('react-native-gesture-handler');", 'Swipeable'],

@@ -17,7 +17,8 @@ const UNUSED = {
   },
   'react-native-gesture-handler': {
     names: [
-      /^(Touchable|DrawerLayout)|^(Raw|Base|Rect|Borderless|PureNative)Button$|GestureHandler$/,
+      /^(Touchable|DrawerLayout)|^(Raw|Base|Rect|Borderless|PureNative)Button$/,
+      /^(Tap|ForceTouch|LongPress|Pan|Pinch|Rotation|Fling|NativeView)GestureHandler$/,
       /^(Swipeable|Pressable|ScrollView|FlatList|RefreshControl|Switch|Text|TextInput|createNativeWrapper)$/,
     ],
   },
@@ -27,7 +28,6 @@ const UNUSED = {
       /^(find|search|validate|is(Valid|Possible)|formatIncomplete|AsYouType|PhoneNumberMatcher|DIGIT_)/,
     ],
   },
-  'react-i18next': { names: [/^((Icu)?Trans(WithoutContext)?|nodesToString|(use|with)SSR)$/] },
 };
 
 const isUnused = (library, name) => UNUSED[library]?.names.some((pattern) => pattern.test(name));
@@ -54,26 +54,28 @@ function namesTaken({ specifiers = [] }, code) {
     .map(({ imported, local }) => (imported ?? local).name);
 }
 
+function refuse(library, names) {
+  const name = names.find((taken) => isUnused(library, taken));
+  if (name) throw new Error(`${name} is left out of ${library} by bundling/unused-exports.js.`);
+}
+
 module.exports = () => ({
   name: 'unused-exports',
   visitor: {
     Program(program, { filename, file }) {
-      const libraries = Object.keys(UNUSED);
-      const home = libraries.find((library) => isIn(filename, library));
+      const home = Object.keys(UNUSED).find((library) => isIn(filename, library));
       if (home && isIndex(filename)) trim(program, home);
 
-      function refuse(library, names) {
-        const name = names.find((taken) => isUnused(library, taken));
-        if (name) throw new Error(`${name} is left out of ${library} by bundling/unused-exports.js.`);
-      }
       for (const line of program.node.body.filter((node) => node.source && isValue(node))) {
         const source = line.source.value;
         const fromOwnIndex = home && source.startsWith('.') && isIndex(path.join(filename, '..', source));
         refuse(fromOwnIndex ? home : source.split('/')[0], namesTaken(line, file.code));
       }
-      for (const [, library] of file.code.matchAll(/\b(?:require|import)\(['"]([\w-]+)['"]\)/g)) {
-        if (UNUSED[library] && library !== home) refuse(library, file.code.match(/\w+/g));
-      }
+    },
+    CallExpression({ node: { callee, arguments: given, loc } }, { file }) {
+      // Babel turns imports into calls too, and those have no place in the source.
+      const loads = loc && (callee.name === 'require' || callee.type === 'Import');
+      if (loads && Object.hasOwn(UNUSED, given[0]?.value)) refuse(given[0].value, file.code.match(/\w+/g));
     },
   },
 });

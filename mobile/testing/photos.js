@@ -10,12 +10,14 @@ export const PIXEL = Uint8Array.from(
   ),
 );
 
+const SIZE = { width: 4032, height: 3024 };
+
 let taken = 0;
 
 async function newPicture() {
   const file = new File(Paths.cache, `picture-${(taken += 1)}.png`);
   file.write(PIXEL);
-  return { uri: file.uri, width: 4032, height: 3024 };
+  return { uri: file.uri, ...SIZE };
 }
 
 export const camera = {
@@ -35,7 +37,7 @@ export const manipulator = {
     manipulate: () => ({
       resize() {},
       release() {},
-      renderAsync: async () => ({ saveAsync: newPicture, release() {} }),
+      renderAsync: async () => ({ ...SIZE, saveAsync: newPicture, release() {} }),
     }),
   },
 };

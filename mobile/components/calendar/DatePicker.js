@@ -11,6 +11,13 @@ import { Button, Sheet, Touchable } from '../ui';
 const localTime = (day, time) => (day ? new Date(`${day}T${time}`) : undefined);
 const dayOf = (date) => format(date, 'yyyy-MM-dd');
 
+/** The picker shows a day outside its limits as the limit, without telling, so it must never start on one. */
+function openingDay(value, min, max) {
+  const day = value || min || max;
+  if (day < min) return min;
+  return day > max ? max : day;
+}
+
 // Each render with new callbacks opens Android's dialog again, on the day that it started with.
 const AndroidDialog = memo(DateTimePicker, () => true);
 
@@ -38,7 +45,7 @@ export function DatePicker({ label, value, min, max, onChange, ...button }) {
       <Touchable
         aria-label={label}
         aria-valuetext={value ? formats.day(value) : undefined}
-        onPress={() => setShown(localTime(value || min || max, '12:00:00') ?? new Date())}
+        onPress={() => setShown(localTime(openingDay(value, min, max), '12:00:00') ?? new Date())}
         {...button}
       />
       {shown && Platform.OS === 'android' && (

@@ -15,7 +15,7 @@ const cameraOn = (view) => ({ center: coordinateOf(view), zoom: zoomOf(view), he
 /** Google's map on a phone. It takes the props that MapSurface lists. */
 export default function GoogleMap({ home, pin, stops, onMove, onPressStop }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const map = useRef(null);
   const { lat, lng, scale } = home;
   const aim = useReducedMotion() ? 'setCamera' : 'animateCamera';
@@ -30,6 +30,7 @@ export default function GoogleMap({ home, pin, stops, onMove, onPressStop }) {
       ref={map}
       provider={PROVIDER_GOOGLE}
       mapType={pin ? 'hybrid' : 'standard'}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
       initialCamera={cameraOn(home)}
       scrollEnabled={movable}
       zoomEnabled={movable}

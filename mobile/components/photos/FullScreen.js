@@ -1,15 +1,16 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../localization/useTranslation';
 import { space, ThemeContext, themes } from '../../styles';
 import { IconButton, Row, Text } from '../ui';
+import { NativeModal } from '../ui/NativeModal';
 
 /** A dark page over everything else, for looking at a photo or taking one. */
 export function FullScreen({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <NativeModal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <ThemeContext value={themes.dark}>
         <View style={[PAGE, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <Row justify="space-between" style={BAR}>
@@ -21,7 +22,7 @@ export function FullScreen({ title, onClose, children }) {
           {children}
         </View>
       </ThemeContext>
-    </Modal>
+    </NativeModal>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { useSpring } from '../../hooks/useSpring';
@@ -8,8 +8,9 @@ import { makeStyles, space } from '../../styles';
 import { Button } from './Button';
 import { AfterPaint } from './Deferred';
 import { IconButton } from './IconButton';
-import { AboveKeyboard } from './Keyboard';
+import { AboveKeyboard, SheetScrollView } from './Keyboard';
 import { Row } from './Layout';
+import { NativeModal } from './NativeModal';
 import { Notice } from './Notice';
 import { Lockable } from './ScrollLock';
 import { Text } from './Text';
@@ -39,7 +40,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
   const actions = asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
 
   return (
-    <Modal
+    <NativeModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -67,7 +68,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
             <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
           <Lockable
-            scroller={ScrollView}
+            scroller={SheetScrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, Boolean(subtitle) && styles.underSubtitle]}
           >
@@ -83,7 +84,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
       </AboveKeyboard>
       <DoubleTapShield />
       <Toasts passive />
-    </Modal>
+    </NativeModal>
   );
 }
 
