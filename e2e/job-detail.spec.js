@@ -23,6 +23,7 @@ test.use({
 
 const menuOf = async (page) => {
   await tap(page, 'Actions');
+  await sheetOf(page).getByRole('button', { name: 'Book again' }).waitFor();
   const labels = await sheetOf(page).getByRole('button').allInnerTexts();
   await confirm(page, 'Close');
   return labels.map((label) => label.replace(/[^ -~]/g, '').trim()).filter(Boolean);
