@@ -33,8 +33,24 @@ test('a short ZIP is asked about, and a yes mends only those like it', () => {
   assert.equal(withLeadingZeros('2125\n2126 7870', '2125'), '02125, 02126, 7870');
 });
 
+test('a range is every ZIP in it, and neither a ZIP+4 nor a bulleted list is one', () => {
+  for (const typed of ['02124-02126', '02124 – 02126', '02124 to 02126', '02124 al 02126', '- 02124-02126']) {
+    assert.deepEqual(parseZipList(typed), ['02124', '02125', '02126'], typed);
+  }
+  assert.deepEqual(parseZipList('78701-8705'), ['78701']);
+  assert.deepEqual(parseZipList('- 78701\n- 78705\r\n • 78709'), ['78701', '78705', '78709']);
+});
+
+test('a range that looks like a slip is refused', () => {
+  assert.throws(() => parseZipList('78705-78701'), { code: 'zip_range_backwards' });
+  assert.equal(parseZipList('78700-78999').length, 300);
+  assert.throws(() => parseZipList('78700-79000'), { code: 'zip_range_wide' });
+  const many = Array.from({ length: 20 }, (_, at) => `${10 + at}000-${10 + at}299`);
+  assert.throws(() => parseZipList(many.join()), { code: 'zips_too_many' });
+});
+
 test('what is not a ZIP is named', () => {
-  for (const typed of ['Austin', '78701-78705', '787011']) {
+  for (const typed of ['Austin', '78701-05', '78701-78703-78705', '787011']) {
     assert.throws(() => parseZipList(`78702 ${typed}`), { code: 'zip_unreadable', params: { typed } });
   }
   assert.throws(() => parseZipList(' , '), { code: 'zips_needed' });

@@ -1,7 +1,9 @@
 export default {
   zip_short: 'A ZIP has five digits, and {{typed}} is short. Did you mean {{zip}}?',
   zip_unreadable:
-    '“{{typed}}” is not a ZIP. List five-digit ZIPs, with commas, spaces or lines between them.',
+    '“{{typed}}” is not a ZIP. List five-digit ZIPs or ranges like 78701-78705, with commas, spaces or lines between them.',
+  zip_range_backwards: 'The range {{typed}} runs backwards. Put the lower ZIP first.',
+  zip_range_wide: 'The range {{typed}} covers more than {{max}} ZIPs. Check both ends, or split it up.',
   zips_needed: 'Enter at least one ZIP.',
   zips_too_many: 'A business can serve at most {{max, thousands}} ZIPs.',
   timezone_unknown: 'Choose a time zone, like America/Chicago.',

@@ -1,7 +1,10 @@
 export default {
   zip_short: 'Un código postal tiene cinco dígitos y {{typed}} es corto. ¿Quisiste decir {{zip}}?',
   zip_unreadable:
-    '“{{typed}}” no es un código postal. Escribe códigos de cinco dígitos, separados por comas, espacios o líneas.',
+    '“{{typed}}” no es un código postal. Escribe códigos de cinco dígitos o rangos como 78701-78705, separados por comas, espacios o líneas.',
+  zip_range_backwards: 'El rango {{typed}} está al revés. Pon primero el código más bajo.',
+  zip_range_wide:
+    'El rango {{typed}} abarca más de {{max}} códigos postales. Revisa los extremos o divídelo.',
   zips_needed: 'Escribe al menos un código postal.',
   zips_too_many: 'Un negocio puede atender como máximo {{max, thousands}} códigos postales.',
   timezone_unknown: 'Elige una zona horaria, como America/Chicago.',
