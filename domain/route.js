@@ -34,6 +34,10 @@ export const inStopOrder = (jobs, today) =>
 export const stopsOn = (jobs, day, today) =>
   inStopOrder(jobs, today).filter((job) => dayOfStop(job, today) === later(day, today));
 
+/** The stop to work now. One with a problem waits for the office, unless nothing else is left. */
+export const currentStop = (stops) =>
+  stops.find(isEnRoute) ?? stops.find(({ problem }) => !problem) ?? stops[0];
+
 /** `stops` in the order of `jobIds`. Ids that are gone are passed over, and stops that are new go last. */
 export function arrange(stops, jobIds) {
   const rank = ({ id }) => (jobIds.includes(id) ? jobIds.indexOf(id) : jobIds.length);

@@ -155,6 +155,34 @@ test('a driver reports a fee with a photo, and then a problem', async ({ openApp
     });
 });
 
+test('a stop with a problem is marked, with or without a signal, and the route moves on', async ({
+  openApp,
+  hauler,
+}) => {
+  const blocked = await stopToday(hauler, 'scheduled');
+  const next = await stopToday(hauler, 'scheduled');
+  const driver = await openApp(hauler.driver);
+  const card = driver.getByRole('button', { name: new RegExp(`#${blocked.number}`) });
+  await card.tap();
+  await tap(driver, 'Problem');
+  await tap(driver, 'The spot is blocked', 'radio');
+  await driver.context().setOffline(true);
+  await tap(driver, 'Tell the office');
+  await tap(driver, 'Back');
+  await expect(card).toContainText('Reported: The spot is blocked');
+
+  await driver.context().setOffline(false);
+  await allSent(driver);
+  await expect(card).toContainText('Reported: The spot is blocked');
+  await shoot(driver, 'route-with-problem');
+  await tap(driver, 'En route');
+  await expect.poll(() => reload(hauler, next)).toMatchObject({ status: 'en_route_drop' });
+
+  const [alert] = (await reload(hauler, blocked)).alerts;
+  await hauler.owner.post(`/jobs/${blocked.id}/alerts/${alert.id}/resolve`);
+  await expect(card).not.toContainText('Reported');
+});
+
 test("an owner who drives adds yesterday's weight in pounds", async ({ openApp, server, hauler }) => {
   const job = await stopToday(hauler, 'on_site');
   await hauler.owner.post(`/jobs/${job.id}/assign`, { driverId: hauler.owner.user.id });

@@ -144,6 +144,10 @@ export function presentJob(job, { role, t, today }) {
       .map((fee) => pick(fee, FEE_FIELDS[party])),
   });
   if (party !== 'driver') Object.assign(view, presentMoney(job, t, today));
+  if (party !== 'customer') {
+    view.problem =
+      job.alerts.findLast(({ kind, resolvedAt }) => kind === 'problem' && !resolvedAt)?.reason ?? null;
+  }
   if (party === 'staff') {
     view.alerts = job.alerts
       .filter(({ resolvedAt }) => !resolvedAt)

@@ -21,6 +21,16 @@ const selectOpen = precompile((db, slot) =>
   driverViews(db, slot).where('jobs.driverId', '=', slot('driverId')).where('jobs.state', '=', 'open'),
 );
 
+const selectProblems = precompile((db, slot) =>
+  db
+    .selectFrom('alerts')
+    .select(['jobId', 'reason'])
+    .where('businessId', '=', slot('businessId'))
+    .where(sql`"resolvedAt" is null`)
+    .where('kind', '=', 'problem')
+    .orderBy('at'),
+);
+
 const selectLoads = precompile((db, slot) =>
   driverViews(db, slot)
     .where('jobs.pickedUpDate', '>=', slot('since'))
@@ -74,11 +84,13 @@ export async function loadStops({ db, business }, driverId) {
   const swaps = await linkedJobs(db, 'swapOfId', awaitingSwap);
   const covered = swaps.filter(({ state, status }) => state === 'open' && status !== 'requested');
   const replaced = await linkedJobs(db, 'id', jobs.map(({ swapOfId }) => swapOfId).filter(Boolean));
+  const problems = await selectProblems(db, { businessId: business.id });
 
   return jobs
     .filter(({ id }) => !covered.some(({ swapOfId }) => swapOfId === id))
     .map((job) => {
       job.swapOf = replaced.find(({ id }) => id === job.swapOfId) ?? null;
+      job.problem = problems.findLast(({ jobId }) => jobId === job.id)?.reason ?? null;
       return finishSummary(job, 'driver');
     });
 }

@@ -24,6 +24,21 @@ test("a route holds its day's stops and the overdue ones, with legs and no price
   assert.deepEqual(numbersOf((await driver.get(`/route?date=${day(2)}`)).items), numbersOf([overdue, later]));
 });
 
+test('a stop carries its problem until the office has handled it', async (context) => {
+  const { owner, driver, customer, day, jobAt } = await open(context);
+  const job = await jobAt('en_route_drop', { dropDate: day(0) });
+  await jobAt('scheduled', { dropDate: day(0) });
+  const problems = async () => (await driver.get('/route')).items.map(({ problem }) => problem);
+
+  assert.equal((await driver.post(`/jobs/${job.id}/problem`, { reason: 'blocked' })).problem, 'blocked');
+  assert.deepEqual(await problems(), ['blocked', null]);
+  assert.ok(!('problem' in (await customer.get(`/jobs/${job.id}`))));
+
+  const [alert] = (await owner.get(`/jobs/${job.id}`)).alerts;
+  await owner.post(`/jobs/${job.id}/alerts/${alert.id}/resolve`);
+  assert.deepEqual(await problems(), [null, null]);
+});
+
 test("only staff read or order another driver's route", async (context) => {
   const { owner, driver, customer, join, day, jobAt } = await open(context);
   const job = await jobAt('scheduled', { dropDate: day(0) });

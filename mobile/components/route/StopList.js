@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
-import { isEnRoute } from '#domain/job-status.js';
-import { legsOf } from '#domain/route.js';
+import { currentStop, legsOf } from '#domain/route.js';
 import { useTranslation } from '../../localization/useTranslation';
 import { space } from '../../styles';
 import { Card, Icon, Row, Stack, Text, Touchable } from '../ui';
@@ -13,7 +12,7 @@ import { legText } from './stopText';
 export function StopList({ stops, today, steps, onOpen }) {
   const { t } = useTranslation();
   const legs = legsOf(stops);
-  const current = steps && (stops.find(isEnRoute) ?? stops[0]);
+  const current = steps && currentStop(stops);
 
   return (
     <Stack gap={6}>

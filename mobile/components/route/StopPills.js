@@ -20,6 +20,13 @@ export function StopPills({ job, today }) {
           label={t('driver.stop.overdue', { date: job.nextStopDate })}
         />
       )}
+      {Boolean(job.problem) && (
+        <Pill
+          tone="danger"
+          icon="alert-triangle"
+          label={t('driver.stop.problem', { reason: t(`problem.${job.problem}`) })}
+        />
+      )}
       {job.waiting && <WaitingPill />}
     </Row>
   );

@@ -7,6 +7,7 @@ const pickedUp = (job, body, today) => ({
   status: 'completed',
   pickedUpDate: today,
   nextStopDate: null,
+  problem: null,
   pounds: loadPounds(body),
 });
 
@@ -25,6 +26,7 @@ function move(job, body, { today, containers }) {
     deliveredDate: today,
     nextStopDate: nextStopDate(moved),
     stopOrder: null,
+    problem: null,
   };
   if (!job.swapOf) return [delivered];
   const replaced = {
@@ -40,7 +42,7 @@ function move(job, body, { today, containers }) {
 
 const OUTCOMES = {
   status: move,
-  problem: (job) => [{ ...job, status: STEP_BACK[job.status] ?? job.status }],
+  problem: (job, body) => [{ ...job, status: STEP_BACK[job.status] ?? job.status, problem: body.reason }],
   weight: (job, body) => [{ ...job, pounds: loadPounds(body) }],
   fees: (job) => [job],
 };
