@@ -10,6 +10,8 @@ test("a business's link keeps its code through sign-in and a reload, and opens b
   const page = await openApp(null, hauler.business.link);
   await expect(page.getByText('your link takes you straight in')).toBeVisible();
   await page.reload();
+  await expect(page.getByRole('heading', { name: hauler.business.name })).toBeVisible();
+  await shoot(page, 'sign-in-from-link');
 
   await signInByCode(page, server, 'new@example.com', 'Nico New');
 

@@ -11,3 +11,5 @@ export const contactProof = z.object({ contact, code });
 export const codeCheck = contactProof.extend({ name: name.optional() });
 export const newName = z.object({ name });
 export const joinRequest = z.object({ code: line(LIMITS.address).overwrite(parseJoinCode) });
+
+export const joinParams = z.object({ joinCode: joinRequest.shape.code });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn } from '#domain/business-time.js';
+import { BUSINESS_CODE_LENGTH } from '#domain/join-code.js';
 import { addItem } from '../catalog/changes.js';
 import { ZONES } from '../catalog/zones.js';
 import { loadBusiness } from '../platform/business.js';
-import { BUSINESS_CODE_LENGTH, insertWithCode, joinLink } from './codes.js';
+import { insertWithCode, joinLink } from './codes.js';
 import { enterBusiness } from './enter.js';
 
 export function businessView(app, business) {

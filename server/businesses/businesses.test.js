@@ -174,3 +174,14 @@ test('the owner closes a business once its jobs and balances are settled', async
     assert.equal(await refusalOf(late, 'POST', '/join', { code }), 'join_code_unknown');
   await owner.delete('/me');
 });
+
+test("a business code gives anyone the business's name alone, within the limit on wrong codes", async (context) => {
+  const { server, business, invite } = await setUp(context);
+  const lookUp = (code) => server.anonymous.send('GET', `/join/${code}`);
+  for (let visit = 0; visit < 12; visit += 1) {
+    assert.deepEqual((await lookUp(business.joinCode.toLowerCase())).body, { name: business.name });
+  }
+  assert.equal((await lookUp(await invite('admin'))).status, 404);
+  for (let guess = 0; guess < 9; guess += 1) assert.equal((await lookUp('NOSUCH')).status, 404);
+  assert.equal((await lookUp(business.joinCode)).body.code, 'too_many_join_codes');
+});

@@ -3,10 +3,6 @@ import { randomInt } from 'node:crypto';
 // Codes are read out over the phone and off trucks, so 0, O, 1, I and L are left out.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-// The lengths differ, so no invite can be mistaken for a business code.
-export const BUSINESS_CODE_LENGTH = 6;
-export const INVITE_CODE_LENGTH = 8;
-
 /** Inserts `row` with a random code of its own in `column`, and gives the row. */
 export async function insertWithCode(db, table, { column, length }, row) {
   for (;;) {

@@ -1,7 +1,8 @@
 import { HOUR_MS, instantAfter } from '#domain/dates.js';
+import { INVITE_CODE_LENGTH } from '#domain/join-code.js';
 import { notFound, Refusal } from '#domain/refusal.js';
 import { rolesManagedBy } from '#domain/roles.js';
-import { insertWithCode, INVITE_CODE_LENGTH, joinLink } from './codes.js';
+import { insertWithCode, joinLink } from './codes.js';
 
 export const INVITE_DAYS = 7;
 

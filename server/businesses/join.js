@@ -1,8 +1,8 @@
+import { BUSINESS_CODE_LENGTH } from '#domain/join-code.js';
 import { Refusal } from '#domain/refusal.js';
 import { MEMBERS } from '#domain/roles.js';
 import { linkCustomerRecords, ownCustomerRecord } from '../customers/records.js';
 import { attemptLimit } from '../platform/attempts.js';
-import { BUSINESS_CODE_LENGTH } from './codes.js';
 import { enterBusiness } from './enter.js';
 import { INVITE_DAYS } from './invites.js';
 
@@ -13,17 +13,29 @@ const refusal = (code, status) => new Refusal(code, { status, field: 'code', par
 // MEMBERS runs from the highest role to the lowest.
 const outranks = (role, other) => MEMBERS.indexOf(role) < MEMBERS.indexOf(other);
 
+const openBusinessOf = (db, joinCode) =>
+  db
+    .selectFrom('businesses')
+    .select(['id', 'name'])
+    .where('joinCode', '=', joinCode)
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+
+/** Whose booking link this is, for someone who has yet to sign in. It says nothing of invites. */
+export async function nameBehindCode({ db, clock }, joinCode, address) {
+  await wrongJoinCodes.take(db, `address:${address}`, clock());
+  const business = await openBusinessOf(db, joinCode);
+  if (!business) throw refusal('join_code_unknown', 404);
+  await wrongJoinCodes.giveBack(db, `address:${address}`);
+  return { name: business.name };
+}
+
 /** What a code offers: `{businessId, role}`, and for an invite the rest of its row. */
 async function offerOf({ db }, code) {
   if (code.length !== BUSINESS_CODE_LENGTH) {
     return db.selectFrom('invites').selectAll().where('code', '=', code).executeTakeFirst();
   }
-  const business = await db
-    .selectFrom('businesses')
-    .select('id')
-    .where('joinCode', '=', code)
-    .where('closedAt', 'is', null)
-    .executeTakeFirst();
+  const business = await openBusinessOf(db, code);
   return business && { businessId: business.id, role: 'customer' };
 }
 

@@ -1,9 +1,9 @@
 import { MEMBERS, STAFF } from '#domain/roles.js';
 import { businessChanges, inviteParams, newBusiness, newInvite } from '#domain/schemas/accounts.js';
-import { joinRequest } from '#domain/schemas/auth.js';
+import { joinParams, joinRequest } from '#domain/schemas/auth.js';
 import { businessView, createBusiness, updateBusiness } from './business.js';
 import { createInvite, inviteView, openInvites, withdrawInvite } from './invites.js';
-import { join, wrongJoinCodes } from './join.js';
+import { join, nameBehindCode, wrongJoinCodes } from './join.js';
 import { closeBusiness } from './leave.js';
 
 export default async function businessRoutes(app) {
@@ -23,6 +23,10 @@ export default async function businessRoutes(app) {
   );
 
   app.delete('/business', { config: { access: ['owner'] } }, (request) => request.write(closeBusiness));
+
+  app.get('/join/:joinCode', { config: { access: 'public' }, schema: { params: joinParams } }, (request) =>
+    nameBehindCode(app, request.params.joinCode, request.ip),
+  );
 
   app.post('/join', { config: signedIn, schema: { body: joinRequest } }, async (request) => {
     // Every try counts as wrong until it has worked, so that guesses made at once stay within the limit.

@@ -8,6 +8,7 @@ import { readAllTables } from '../testing/tables.js';
 const OPEN_TO_ALL = [
   'GET /config',
   'GET /health',
+  'GET /join/:joinCode',
   'GET /openapi.json',
   'GET /pay-links/:token',
   'POST /auth/code',

@@ -51,6 +51,7 @@ function paramsFor(url, { job, unpaid, size, wasteType, feeType, fleet, photoId,
     alertId: job.alerts[0].id,
     token: scene.payToken,
     code: scene.invite.code,
+    joinCode: scene.business.joinCode,
     userId: scene.spareDriver.user.id,
   };
 }

@@ -1,21 +1,33 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { BUSINESS_CODE_LENGTH, parseJoinCode } from '#domain/join-code.js';
 import { codeRequest } from '#domain/schemas/auth.js';
 import { useForm } from '../../hooks';
+import { useGetConfigQuery, useGetHaulerQuery, useSendCodeMutation } from '../../store/endpoints/session';
 import { useTranslation } from '../../localization/useTranslation';
-import { useGetConfigQuery, useSendCodeMutation } from '../../store/endpoints/session';
 import { languageChosen } from '../../store/slices/preferences';
 import { Screen } from '../common';
 import { Button, Field, Notice, Section, Segmented } from '../ui';
 import { DemoPeople } from './DemoPeople';
 import { Hero } from './Hero';
 
+const selectLinkedCode = ({ session: { nextPath } }) =>
+  nextPath?.startsWith('join/') ? parseJoinCode(`/${nextPath}`) : null;
+
+/** Someone who followed a booking link came for that hauler, and may never have heard of this app. */
+function Greeting({ code }) {
+  const { t } = useTranslation();
+  const { currentData: hauler } = useGetHaulerQuery(code, { skip: code?.length !== BUSINESS_CODE_LENGTH });
+  if (hauler) return <Hero title={hauler.name} message={t('auth.bookingTagline')} />;
+  return <Hero title={t('common.appName')} message={t('auth.tagline')} />;
+}
+
 export function ContactStep({ initial, onSent }) {
   const { t, language } = useTranslation();
   const dispatch = useDispatch();
   const { data: config } = useGetConfigQuery();
   const expired = useSelector((state) => state.session.expired);
-  const invited = useSelector((state) => state.session.nextPath?.startsWith('join/'));
+  const linkedCode = useSelector(selectLinkedCode);
   const [sendCode] = useSendCodeMutation();
   const [wanted, setWanted] = useState(initial && !initial.includes('@') ? 'phone' : 'email');
 
@@ -31,10 +43,10 @@ export function ContactStep({ initial, onSent }) {
   });
 
   return (
-    <Screen header={<Hero title={t('common.appName')} message={t('auth.tagline')} />}>
+    <Screen header={<Greeting code={linkedCode} />}>
       {expired && <Notice tone="warning" message={t('auth.expired')} />}
       {config?.demo && <DemoPeople people={config.demo} />}
-      <Section title={t('auth.signIn')} hint={t(invited ? 'auth.invitedHint' : 'auth.signInHint')}>
+      <Section title={t('auth.signIn')} hint={t(linkedCode ? 'auth.invitedHint' : 'auth.signInHint')}>
         {methods.length > 1 && (
           <Segmented
             label={t('auth.method')}
