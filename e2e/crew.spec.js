@@ -61,5 +61,19 @@ test('a driver shows as en route by itself, and removal unassigns and locks them
 
   await expect(page.getByText('No drivers yet')).toBeVisible();
   await expect(driversPhone.getByRole('heading', { name: 'Welcome, Dana' })).toBeVisible();
+  await driversPhone.reload();
+  await expect(driversPhone.getByText(`You no longer have access to ${hauler.business.name}`)).toBeVisible();
+  await shoot(driversPhone, 'removed');
   expect(await hauler.owner.get(`/jobs/${job.id}`)).toMatchObject({ status: 'accepted', driverId: null });
+});
+
+test('a removed driver who lands in a business of their own is told why', async ({ openApp, hauler }) => {
+  const { driver, owner, business } = hauler;
+  const page = await openApp(driver);
+  await expect(page.getByRole('button', { name: /^Notifications.*live/ })).toBeVisible();
+  await driver.post('/businesses', { name: 'Dana Hauls', timezone: 'America/Chicago', taxRatePct: 0 });
+  await owner.delete(`/drivers/${driver.user.id}`);
+
+  await expect(page.getByText(`You no longer have access to ${business.name}`)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dana Hauls' })).toBeVisible();
 });

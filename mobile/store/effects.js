@@ -1,11 +1,12 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { setLanguage } from '../localization';
+import { i18n, setLanguage } from '../localization';
+import { toast } from '../services/toast';
 import { tokenStore } from '../services/tokenStore';
 import { api } from './api';
 import { outboxSender } from './outbox/sender';
 import { sendRequest } from './request';
 import { selectOnline } from './slices/connectivity';
-import { selectScope, signedIn, signedOut } from './slices/session';
+import { accountLoaded, selectLostBusiness, selectScope, signedIn, signedOut } from './slices/session';
 
 const PROBE_EVERY_MS = 3000;
 
@@ -46,6 +47,16 @@ export function createEffects(extra) {
         await delay(PROBE_EVERY_MS);
         await dispatch(sendRequest('/health'));
       }
+    },
+  });
+
+  on({
+    actionCreator: accountLoaded,
+    effect(_action, { getState, getOriginalState }) {
+      const lost = selectLostBusiness(getState());
+      // With no other business to land in, the welcome page says it.
+      if (!lost || lost === selectLostBusiness(getOriginalState()) || !getState().session.businessId) return;
+      toast.show({ tone: 'warning', message: i18n.t('auth.lost.title', lost) });
     },
   });
 

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { firstName } from '#domain/text.js';
 import { Hero } from '../../components/auth/Hero';
 import { JoinSheet } from '../../components/auth/JoinSheet';
 import { Screen } from '../../components/common';
-import { Button, Card, MenuRow, Row, Stack } from '../../components/ui';
+import { Button, Card, MenuRow, Notice, Row, Stack } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { signOut } from '../../store/endpoints/session';
+import { selectLostBusiness } from '../../store/slices/session';
 
 const CHOICES = [
   { role: 'owner', icon: 'briefcase', tone: 'success' },
@@ -19,6 +20,7 @@ export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { user, business } = useSession();
+  const lost = useSelector(selectLostBusiness);
   const [joiningAs, setJoiningAs] = useState(null);
   const choose = (role) => (role === 'owner' ? navigation.navigate('BusinessSetup') : setJoiningAs(role));
 
@@ -29,6 +31,9 @@ export default function WelcomeScreen({ navigation }) {
 
   return (
     <Screen {...heading}>
+      {lost && !business && (
+        <Notice tone="warning" title={t('auth.lost.title', lost)} message={t('auth.lost.hint')} />
+      )}
       <Stack>
         {CHOICES.map(({ role, ...look }) => (
           <Card key={role} flush>

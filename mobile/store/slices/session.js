@@ -11,13 +11,18 @@ const initialState = {
   /** The `{contact, until}` of a sign-in code on its way. A phone may close the app while its mail is read. */
   awaitedCode: null,
   expired: false,
+  /** The `{id, name}` of the business that was open until someone else ended this person's part in it. */
+  lostBusiness: null,
 };
+
+const membershipOf = (memberships, id) => memberships.find(({ business }) => business.id === id);
 
 function takeAccount(state, { user, memberships }, wantedId = state.businessId) {
   state.user = user;
   state.memberships = memberships;
-  const current = memberships.find(({ business }) => business.id === wantedId) ?? memberships[0];
+  const current = membershipOf(memberships, wantedId) ?? memberships[0];
   state.businessId = current?.business.id ?? null;
+  if (membershipOf(memberships, state.lostBusiness?.id)) state.lostBusiness = null;
 }
 
 const slice = createSlice({
@@ -39,13 +44,20 @@ const slice = createSlice({
       takeAccount(state, payload);
     },
     accountLoaded(state, { payload }) {
-      if (payload.user.id === state.user?.id) takeAccount(state, payload);
+      if (payload.user.id !== state.user?.id) return;
+      const { business, role } = membershipOf(state.memberships, state.businessId) ?? {};
+      // An owner leaves only by closing the business, which needs no explaining.
+      if (business && role !== 'owner' && !membershipOf(payload.memberships, business.id)) {
+        state.lostBusiness = { id: business.id, name: business.name };
+      }
+      takeAccount(state, payload);
     },
     /** Makes `{business, role}` the current membership, and opens `path` in it. */
     businessEntered(state, { payload: { business, role, path = null } }) {
       const others = state.memberships.filter((membership) => membership.business.id !== business.id);
       takeAccount(state, { user: state.user, memberships: [...others, { business, role }] }, business.id);
       state.nextPath = path;
+      state.lostBusiness = null;
     },
     notifyToggled(state, { payload }) {
       Object.assign(state.user?.notify ?? {}, payload);
@@ -77,11 +89,12 @@ export const selectSession = createSelector(
     (state) => state.session.businessId,
   ],
   (token, user, memberships, businessId) => {
-    const { business = null, role = null } =
-      memberships.find((each) => each.business.id === businessId) ?? {};
+    const { business = null, role = null } = membershipOf(memberships, businessId) ?? {};
     return { token, user, memberships, businessId, business, role, isStaff: isStaff(role) };
   },
 );
+
+export const selectLostBusiness = (state) => state.session.lostBusiness;
 
 /** Changes whenever what was loaded no longer belongs to the person on screen. */
 export function selectScope(state) {
