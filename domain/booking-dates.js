@@ -7,10 +7,13 @@ const SEARCH_DAYS = 120;
 
 const ownRule = (code, field, params) => new Refusal(code, { field, params, details: { waivable: true } });
 
+export const isClosedOn = ({ closedWeekdays, holidays }, date) =>
+  closedWeekdays.includes(weekdayOf(date)) || holidays.includes(date);
+
 /** Why no truck can come on this day, or null. */
 export function stopRefusal(date, field, { rules, fullDays, waived }) {
   if (waived) return null;
-  if (rules.closedWeekdays.includes(weekdayOf(date)) || rules.holidays.includes(date)) {
+  if (isClosedOn(rules, date)) {
     return ownRule('day_closed', field, { date });
   }
   return fullDays.includes(date) ? ownRule('day_full', field, { date }) : null;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { parseJoinCode } from './join-code.js';
 import { check } from './schemas/common.js';
-import { sizeForm, zoneForm } from './schemas/setup-forms.js';
+import { sizeForm, workingDaysForm, zoneForm } from './schemas/setup-forms.js';
 import { parseNumber, parseTimeOfDay, timeOfDayText } from './typed.js';
 import { parseZipList, withLeadingZeros } from './zip-list.js';
 
@@ -86,6 +86,21 @@ test('every time of day reads back from its text', () => {
   for (const typed of ['', '25:00', '13 pm', '7:75', 'noonish']) {
     assert.throws(() => parseTimeOfDay(typed), { code: 'time_invalid' });
   }
+});
+
+test('a day from 7 to 5 ends in the afternoon', () => {
+  const endOf = (dayEnd) =>
+    check(workingDaysForm, { dayStart: '7', dayEnd, closedWeekdays: [], holidays: [] }).value.dayEnd;
+  const read = {
+    5: '17:00',
+    '5:30': '17:30',
+    7: '19:00',
+    11: '11:00',
+    12: '12:00',
+    '5 am': '05:00',
+    '05:00': '05:00',
+  };
+  for (const [typed, time] of Object.entries(read)) assert.equal(endOf(typed), time, typed);
 });
 
 const faultsOf = (schema, typed) => check(schema, typed).faults.map(({ field, code }) => [field, code]);

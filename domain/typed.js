@@ -24,6 +24,13 @@ export function parseTimeOfDay(typed) {
   return `${String(ofDay).padStart(2, '0')}:${minutes}`;
 }
 
+/** What a typed time may mean, earliest first: a bare `5` is 05:00 or 17:00, but `5 am` and `05:00` are not. */
+export function timesMeant(typed) {
+  const time = parseTimeOfDay(typed);
+  const isBare = /^[1-9][\d:.\s]*$/.test(typed.trim()) && time < '12:00';
+  return isBare ? [time, parseTimeOfDay(`${typed} pm`)] : [time];
+}
+
 /** HH:MM as it stands in an input: 17:00 is `5:00 pm`. */
 export function timeOfDayText(time) {
   const [hours, minutes] = time.split(':');

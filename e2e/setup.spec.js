@@ -161,15 +161,16 @@ test('rules, working days, terms and business details are set from Pricing', asy
   await tap(page, 'Sun', 'checkbox');
   await tap(page, 'Add a holiday');
   await page.getByLabel('Holiday 1', { exact: true }).fill(day(20));
-  await fill(page, { 'Day ends': '4', 'Max stops per day': '12' });
+  await fill(page, { 'Day ends': '4 am', 'Max stops per day': '12' });
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('must end after it starts');
   await shoot(page, 'working-days');
   await expectAccessible(page);
-  await fill(page, { 'Day ends': '4:30 pm' });
+  await fill(page, { 'Day ends': '4:30' });
   await tap(page, 'Save');
 
   await tap(page, /Terms and banned items/);
+  expect((await page.getByLabel('Rental terms').boundingBox()).height).toBeGreaterThan(160);
   await fill(page, { 'Rental terms': 'Keep the load level.', 'Banned items': 'Paint' });
   await tap(page, 'Save');
   await tap(page, /Business details/);
@@ -187,4 +188,25 @@ test('rules, working days, terms and business details are set from Pricing', asy
     terms: 'Keep the load level.',
     bannedItems: 'Paint',
   });
+});
+
+test('closing a day names the jobs that have a stop on it', async ({ openApp, hauler }) => {
+  const { owner, day } = hauler;
+  const job = await hauler.book({ dropDate: day(3), pickupDate: day(8) });
+  const page = await openApp(owner, 'pricing');
+  await tap(page, /Working days/);
+  await tap(page, 'Add a holiday');
+  const holiday = page.getByLabel('Holiday 1', { exact: true });
+  const warning = page.getByRole('dialog').getByText(`#${job.number}`);
+
+  await holiday.fill(day(8));
+  await expect(warning).toBeVisible();
+  await shoot(page, 'holiday-with-stops');
+  await holiday.fill(day(5));
+  await expect(warning).toBeHidden();
+  await page
+    .getByRole('checkbox')
+    .nth(new Date(day(3)).getUTCDay())
+    .tap();
+  await expect(warning).toBeVisible();
 });

@@ -1,6 +1,6 @@
 // What the setup forms hold is typed text. Each field is read here, then held to the rule that its route has.
 import { z } from 'zod';
-import { parseNumber, parseTimeOfDay } from '../typed.js';
+import { parseNumber, parseTimeOfDay, timesMeant } from '../typed.js';
 import { businessFields } from './accounts.js';
 import { feeType, ruleFields, size, wasteType, zone } from './catalog.js';
 import { because, dollars, parsedBy } from './common.js';
@@ -55,13 +55,18 @@ export const bookingRulesForm = z.object({
   lateCancelFeeCents: blankAs(0, money(ruleFields.lateCancelFeeCents)),
 });
 
-export const workingDaysForm = z.object({
-  dayStart: parsedBy(parseTimeOfDay),
-  dayEnd: parsedBy(parseTimeOfDay),
-  closedWeekdays: ruleFields.closedWeekdays,
-  holidays: z.preprocess((days) => days.filter(Boolean), ruleFields.holidays),
-  maxStopsPerDay: blankAs(null, number(ruleFields.maxStopsPerDay)),
-});
+export const workingDaysForm = z
+  .object({
+    dayStart: parsedBy(parseTimeOfDay),
+    dayEnd: parsedBy(timesMeant),
+    closedWeekdays: ruleFields.closedWeekdays,
+    holidays: z.preprocess((days) => days.filter(Boolean), ruleFields.holidays),
+    maxStopsPerDay: blankAs(null, number(ruleFields.maxStopsPerDay)),
+  })
+  .transform(({ dayEnd, ...rules }) => ({
+    ...rules,
+    dayEnd: dayEnd.find((time) => time > rules.dayStart) ?? dayEnd[0],
+  }));
 
 export const termsForm = z.object({ terms: ruleFields.terms, bannedItems: ruleFields.bannedItems });
 

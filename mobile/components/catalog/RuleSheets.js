@@ -12,6 +12,9 @@ const UNITS = {
   cancelFreeHours: 'hours',
 };
 
+// Room to read a clause, yet all of it above a small phone's keyboard.
+const LONG_TEXT = { height: 180 };
+
 const ruleField = (t, form, name) => ({
   label: t(`setup.rules.${name}.label`),
   hint: t(`setup.rules.${name}.hint`),
@@ -50,9 +53,12 @@ export function TermsSheet({ rules: { terms, bannedItems }, onClose }) {
   const initial = { terms, bannedItems };
   return (
     <FormSheet title={t('setup.rules.termsTitle')} schema={termsForm} {...{ initial, save, onClose }}>
-      {(form) =>
-        Object.keys(initial).map((name) => <Field key={name} multiline {...ruleField(t, form, name)} />)
-      }
+      {(form) => (
+        <>
+          <Field multiline inputStyle={LONG_TEXT} {...ruleField(t, form, 'terms')} />
+          <Field multiline {...ruleField(t, form, 'bannedItems')} />
+        </>
+      )}
     </FormSheet>
   );
 }

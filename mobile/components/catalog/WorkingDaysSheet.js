@@ -7,6 +7,7 @@ import { useSaveRulesMutation } from '../../store/endpoints/catalog';
 import { DateField } from '../calendar';
 import { FormSheet } from '../common/FormSheet';
 import { Button, Chip, Field, IconButton, Row, Stack } from '../ui';
+import { BookedOnClosedDays } from './BookedOnClosedDays';
 import { ChipGroup, toggled } from './choices';
 
 const A_SUNDAY = '2023-01-01';
@@ -35,6 +36,7 @@ export function WorkingDaysSheet({ rules, onClose }) {
       {(form) => (
         <>
           <OpenWeekdays form={form} />
+          <BookedOnClosedDays rules={rules} closing={{ closedWeekdays: form.values.closedWeekdays }} />
           <Row gap="ms" align="flex-start">
             {['dayStart', 'dayEnd'].map((name) => (
               <Field
@@ -47,7 +49,7 @@ export function WorkingDaysSheet({ rules, onClose }) {
               />
             ))}
           </Row>
-          <Holidays form={form} today={today} />
+          <Holidays form={form} today={today} rules={rules} />
           <Field
             label={t('setup.days.maxStops')}
             hint={t('setup.days.maxStopsHint')}
@@ -78,7 +80,7 @@ function OpenWeekdays({ form }) {
   );
 }
 
-function Holidays({ form, today }) {
+function Holidays({ form, today, rules }) {
   const { t } = useTranslation();
   const { holidays } = form.values;
   const change = (days) => form.set('holidays', days);
@@ -100,6 +102,7 @@ function Holidays({ form, today }) {
           />
         </Row>
       ))}
+      <BookedOnClosedDays rules={rules} closing={{ holidays }} />
       <Button
         variant="secondary"
         size="small"
