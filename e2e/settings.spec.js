@@ -88,3 +88,24 @@ test('an owner is offered the exports, closes the business, and can then delete 
   await expect(heading(page, 'Sign in or sign up')).toBeVisible();
   expect((await hauler.owner.refused('GET', '/me')).status).toBe(401);
 });
+
+test('an email too long for its line wraps between its parts, and copies as it is', async ({
+  openApp,
+  server,
+}) => {
+  const email = 'mariadelosangeles@fernandezvillanueva.example.com';
+  const page = await openApp(await server.signIn(email, 'María Fernández'), 'settings');
+  await page.setViewportSize({ width: 360, height: 640 });
+  const shown = page.getByText(email);
+  const parts = await shown.evaluate((element) =>
+    [...element.childNodes]
+      .filter(({ nodeType }) => nodeType === Node.TEXT_NODE)
+      .map((node) => {
+        const range = document.createRange();
+        range.selectNode(node);
+        return { text: node.data, lines: range.getClientRects().length };
+      }),
+  );
+  expect(parts.map(({ lines }) => lines)).toEqual([1, 1, 1, 1]);
+  expect(parts.map(({ text }) => text).join('')).toBe(email);
+});

@@ -5,6 +5,7 @@ import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useGetConfigQuery, useSendCodeMutation, useVerifyCodeMutation } from '../../store/endpoints/session';
 import { Screen } from '../common';
+import { breakEmails } from '../common/breakEmails';
 import { Button, Field, Notice, Text } from '../ui';
 
 const CODE_LENGTH = 6;
@@ -39,7 +40,7 @@ export function CodeStep({ contact, onVerified, onBack }) {
   return (
     <Screen title={t('auth.enterCode')} onBack={onBack}>
       <Text color="quiet">
-        {t(printed ? 'auth.codePrinted' : 'auth.codeSent', { contact: format.phone(contact) })}
+        {breakEmails(t(printed ? 'auth.codePrinted' : 'auth.codeSent', { contact: format.phone(contact) }))}
       </Text>
       <Field
         {...form.field('code')}

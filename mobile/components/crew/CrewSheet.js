@@ -6,6 +6,7 @@ import { useFormat, useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useRemoveDriverMutation } from '../../store/endpoints/people';
+import { breakEmails } from '../common/breakEmails';
 import { Button, ConfirmSheet, Menu, MenuRow, Sheet } from '../ui';
 import { nameOf } from './CrewRow';
 
@@ -28,7 +29,7 @@ export function CrewSheet({ person, onClose }) {
   return (
     <Sheet
       title={nameOf(person)}
-      subtitle={[t(`auth.roles.${person.role}`), email].filter(Boolean).join(' · ')}
+      subtitle={breakEmails([t(`auth.roles.${person.role}`), email].filter(Boolean).join(' · '))}
       onClose={onClose}
     >
       <Menu>

@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useUnlinkCustomerMutation, useUpdateCustomerMutation } from '../../store/endpoints/customers';
+import { breakEmails } from '../common/breakEmails';
 import { FormSheet } from '../common/FormSheet';
 import { ConfirmSheet, Field, Menu, MenuRow, ToggleRow } from '../ui';
 import { Figures } from './Figures';
@@ -42,7 +43,7 @@ export function CustomerProfile({ customer, onUnlinked }) {
         <MenuRow
           icon="user"
           title={t('dispatch.customers.details')}
-          subtitle={[phone && format.phone(phone), email].filter(Boolean).join('\n')}
+          subtitle={breakEmails([phone && format.phone(phone), email].filter(Boolean).join('\n'))}
           onPress={() => setEditing(true)}
         />
         <ToggleRow

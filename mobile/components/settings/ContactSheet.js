@@ -5,6 +5,7 @@ import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useAddContactMutation } from '../../store/endpoints/account';
 import { useSendCodeMutation } from '../../store/endpoints/session';
+import { breakEmails } from '../common/breakEmails';
 import { Button, Field, Notice, Sheet, Text } from '../ui';
 
 /** Adds or replaces the account's `method`, email or phone, once a code sent there proves it. */
@@ -54,7 +55,9 @@ export function ContactSheet({ method, onClose }) {
       }
     >
       <Text color="quiet">
-        {sentTo ? t('auth.codeSent', { contact: format.phone(sentTo) }) : t('settings.profile.contactHint')}
+        {sentTo
+          ? breakEmails(t('auth.codeSent', { contact: format.phone(sentTo) }))
+          : t('settings.profile.contactHint')}
       </Text>
       {sentTo ? (
         <Field

@@ -3,6 +3,7 @@ import { newName } from '#domain/schemas/auth.js';
 import { useFormat, useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { useGetConfigQuery, useUpdateMeMutation } from '../../store/endpoints/session';
+import { breakEmails } from '../common/breakEmails';
 import { FormSheet } from '../common/FormSheet';
 import { Field, Menu, MenuRow, Section } from '../ui';
 import { ContactSheet } from './ContactSheet';
@@ -28,7 +29,9 @@ export function ProfileSection() {
               key={method}
               icon={ICONS[method]}
               title={t(`auth.contact.${method}`)}
-              subtitle={user[method] ? format.phone(user[method]) : t('settings.profile.notAdded')}
+              subtitle={
+                user[method] ? breakEmails(format.phone(user[method])) : t('settings.profile.notAdded')
+              }
               onPress={provable.includes(method) ? () => setEditing(method) : undefined}
             />
           ))}

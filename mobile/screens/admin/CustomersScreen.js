@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { EmptyState, Screen } from '../../components/common';
 import { List } from '../../components/common/List';
+import { breakEmails } from '../../components/common/breakEmails';
 import { Card, MenuRow, Pill, SearchField } from '../../components/ui';
 import { useDebounced, useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
@@ -61,7 +62,7 @@ function CustomerRow({ customer: { name, phone, email, balanceCents }, onPress }
     <Card flush>
       <MenuRow
         title={name}
-        subtitle={phone ? format.phone(phone) : email}
+        subtitle={phone ? format.phone(phone) : breakEmails(email)}
         right={balanceCents > 0 ? owes : undefined}
         onPress={onPress}
       />

@@ -1,0 +1,2 @@
+/** An invisible place where a line may break. */
+export const lineBreak = () => '\u200b';
