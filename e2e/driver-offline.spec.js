@@ -207,3 +207,19 @@ test('a delivery refused for its container is redone with the same photo', async
     .poll(() => reload(hauler, job))
     .toMatchObject({ status: 'on_site', containerCode: job.containerCode });
 });
+
+test('setting out for a job that was cancelled meanwhile leaves nothing to send', async ({
+  openApp,
+  hauler,
+}) => {
+  const job = await stopToday(hauler, 'scheduled');
+  const driver = await openApp(hauler.driver);
+  await expect(driver.getByRole('button', { name: 'En route' })).toBeVisible();
+  await driver.context().setOffline(true);
+  await tap(driver, 'En route');
+  await hauler.move(hauler.owner, job, 'cancelled');
+  await driver.context().setOffline(false);
+
+  await expect(driver.getByRole('button', { name: 'Got it' })).toBeVisible();
+  await allSent(driver);
+});

@@ -14,6 +14,9 @@ const hasEvidence = ({ action, body }) => action !== 'order' && !body.status?.st
 /** True when the phone holds the only copy of what the driver recorded. */
 const isOnlyHere = (change) => hasEvidence(change) && !change.refusal.kept;
 
+/** A refused change that the driver can only acknowledge is no longer on its way. */
+export const isStillToSend = (change) => !change.refusal || isOnlyHere(change);
+
 function KeptPhoto({ name, label, shareable }) {
   const { t } = useTranslation();
   const uri = useKeptPhoto(name);

@@ -9,7 +9,7 @@ import { Bell } from '../../components/notifications/Bell';
 import { ComingUp, DoneToday, LoadsToWeigh } from '../../components/route/RouteLists';
 import { StopList } from '../../components/route/StopList';
 import { mapStops, miles } from '../../components/route/stopText';
-import { UnsentChanges } from '../../components/route/UnsentChanges';
+import { isStillToSend, UnsentChanges } from '../../components/route/UnsentChanges';
 import { useStopSteps } from '../../components/route/useStopSteps';
 import { Button, Section, Segmented, Unhurried } from '../../components/ui';
 import { useFormat, useSession } from '../../hooks';
@@ -30,7 +30,7 @@ export default function RouteScreen({ navigation, route: { params } }) {
   const query = useDriverRoute(driverId);
   const route = query.data;
   const steps = useStopSteps(route);
-  const unsent = useSelector(selectUnsent).filter(({ refusal }) => !refusal?.kept).length;
+  const unsent = useSelector(selectUnsent).filter(isStillToSend).length;
   const [daysAhead, setDaysAhead] = useState(0);
   useEffect(() => prefetch(...NEXT_SCREENS), []);
 
