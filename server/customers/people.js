@@ -83,7 +83,8 @@ export async function listPeople(scope, { q, limit, cursor }) {
 
   const found = await recordsOf(scope)
     .where(narrow)
-    .where((row) => row.not(row.exists(earlierMatchOfSamePerson)))
+    // The offset keeps PostgreSQL from turning this into a join that reads every customer.
+    .where((row) => row.not(row.exists(earlierMatchOfSamePerson.limit(sql.lit(1)).offset(sql.lit(0)))))
     .$if(Boolean(last), (query) => query.where(sql`("searchText", "id") > (${last.searchText}, ${last.id})`))
     // The few matches of a rare word are sorted, rather than picked out of the index of all names.
     .orderBy(hasRareWord ? sql`"searchText" || ''` : 'searchText')

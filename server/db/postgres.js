@@ -12,6 +12,8 @@ export function postgresDialect(connectionString, log) {
     keepAlive: true,
     // A machine that vanishes in mid-write would otherwise keep its business locked for the others.
     idle_in_transaction_session_timeout: 60_000,
+    // Compiling a query that only looks costly, such as a search, takes ten times as long as running it.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // With no listener, a dropped connection would end the process. The query that needed it fails by itself.
   pool.on('connect', (client) =>
