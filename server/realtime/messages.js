@@ -56,7 +56,11 @@ async function driverChanged(scope, { type, userId }) {
 async function noticeCreated(scope, { type, userId, notificationId }, clients) {
   const reader = [...clients].find((client) => client.userId === userId);
   const present = reader && (await findNotice({ ...scope, actor: reader }, notificationId));
-  return (client) => present && client.userId === userId && frame(type, present(client.t));
+  const notice = sharedBy(
+    ({ t }) => t.language,
+    ({ t }) => frame(type, present(t)),
+  );
+  return (client) => present && client.userId === userId && notice(client);
 }
 
 function bareNews(_scope, { type, userId }) {
