@@ -1,4 +1,5 @@
 // What a deleted account takes with it. docs/rules.md lists what stays, and why.
+import { earlier } from '#domain/dates.js';
 import { forgetContact } from '../auth/codes.js';
 import { forgetCardsLater } from '../billing/forget-cards.js';
 import { zipCentre } from '../geocode/zips.js';
@@ -42,7 +43,7 @@ async function eraseJobs(work, record) {
 
 export async function erasePerson(work, userId) {
   const { db, now } = work;
-  const { phone, email } = await loadUser(work, userId);
+  const { phone, email, createdAt } = await loadUser(work, userId);
   const records = await db.selectFrom('customers').selectAll().where('userId', '=', userId).execute();
   const jobs = [];
   for (const record of records) jobs.push(...(await eraseJobs(work, record)));
@@ -57,5 +58,9 @@ export async function erasePerson(work, userId) {
   await db.deleteFrom('idempotency').where('userId', '=', userId).execute();
   for (const contact of [phone, email].filter(Boolean)) await forgetContact(db, contact);
   await dropQueuedMail(work, email, jobs);
-  await scrubRepliesLater(work, { email, ids: [userId, ...[...records, ...jobs].map(({ id }) => id)] });
+  await scrubRepliesLater(work, {
+    email,
+    ids: [userId, ...[...records, ...jobs].map(({ id }) => id)],
+    since: records.reduce((first, record) => earlier(first, record.createdAt), createdAt),
+  });
 }

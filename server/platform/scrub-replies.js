@@ -3,16 +3,15 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 const TASK = 'replies.scrub';
-const BATCH = 100;
+const BATCH = 25;
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const PERSONAL_FIELD = /(name|phone|email)$|^(address|instructions|note)$/i;
 
 const blankPersonal = (field, value) =>
   typeof value === 'string' && PERSONAL_FIELD.test(field) ? '' : value;
 
-/** Schedules the scrubbing of every reply so far that holds the email or one of the ids. */
-export const scrubRepliesLater = (work, { email, ids }) =>
-  work.schedule(TASK, { email, ids, until: work.now });
+/** Schedules the scrubbing of each reply, from `since` until now, that holds the `email` or one of the `ids`. */
+export const scrubRepliesLater = (work, traces) => work.schedule(TASK, { ...traces, until: work.now });
 
 /** The key stays, so a repeat still changes nothing. With no stored reply, a repeat gets the job as it is now. */
 function scrub(db, { userId, key, outcome }) {
@@ -22,21 +21,22 @@ function scrub(db, { userId, key, outcome }) {
 }
 
 export function defineReplyScrubbing({ db, tasks }) {
-  tasks.define(TASK, async ({ email, ids, until }) => {
+  tasks.define(TASK, async ({ email, ids, since, until }) => {
     const wanted = new Set(ids);
     const namesThem = (text) =>
       (email && text.includes(JSON.stringify(email))) || text.match(UUID)?.some((id) => wanted.has(id));
-    for (let last = { userId: '', key: '' }; last; await letOthersRun()) {
+    for (let last = { createdAt: since, userId: '', key: '' }; last; await letOthersRun()) {
       const rows = await db
         .selectFrom('idempotency')
         .selectAll()
-        .where(sql`("userId", "key") > (${last.userId}, ${last.key})`)
+        .where((row) => row.between('createdAt', last.createdAt, until))
+        .where(sql`("createdAt", "userId", "key") > (${last.createdAt}, ${last.userId}, ${last.key})`)
+        .orderBy('createdAt')
         .orderBy('userId')
         .orderBy('key')
         .limit(BATCH)
         .execute();
-      for (const row of rows)
-        if (row.createdAt <= until && namesThem(`${row.outcome}${row.reply}`)) await scrub(db, row);
+      for (const row of rows) if (namesThem(`${row.outcome}${row.reply}`)) await scrub(db, row);
       last = rows.at(-1);
     }
   });
