@@ -24,6 +24,18 @@ test("a business's link keeps its code through sign-in and a reload, and opens b
   await expect(page.getByRole('heading', { name: 'What size?' })).toBeVisible();
 });
 
+test("a hauler's long name leaves room to sign in above the keyboard", async ({ openApp, hauler }) => {
+  const name = 'Contenedores y Acarreos Hermanos Fernández-Villanueva del Valle';
+  await hauler.owner.patch('/business', { name });
+  const page = await openApp(null, hauler.business.link, { viewport: { width: 360, height: 360 } });
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+
+  const send = page.getByRole('button', { name: 'Send code' });
+  await send.evaluate((button) => button.scrollIntoView({ block: 'end' }));
+  await expect(send).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('textbox', { name: 'Email address' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a customer joins by typing the business code carelessly', async ({ openApp, server, hauler }) => {
   const page = await openApp(await server.signIn('new@example.com', 'Nico New'));
   await tap(page, /I'm a customer/);
