@@ -140,6 +140,16 @@ test('an admin types in a card for what is owed', async ({ hauler, openApp }) =>
   await expect(shown(page, /•••• 4242/).first()).toBeVisible();
 });
 
+test('a discount on a paid job has its refund on the button', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await hauler.book(), 'scheduled');
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Give a discount');
+  await fill(page, 'Amount before tax', '40');
+  await fill(page, 'Reason', 'Veteran');
+  await confirm(page, 'Apply discount · refund $43.30');
+  expect((await hauler.owner.get(`/jobs/${job.id}`)).paidCents).toBe(38970);
+});
+
 test('a discount is its own line on the invoice, which can be sent again', async ({ hauler, openApp }) => {
   const job = await hauler.book();
   const page = await openApp(hauler.owner, `jobs/${job.id}`);

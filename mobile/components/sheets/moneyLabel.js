@@ -12,3 +12,7 @@ export const withPrice = (t, action, job) => (preview) => {
   const cents = preview.chargeCents + preview.holdCents || (unchanged ? 0 : total);
   return cents > 0 ? t('sheets.withPrice', { action, cents }) : action;
 };
+
+/** The same for an action that may send money back. */
+export const withRefund = (t, action) => (preview) =>
+  preview?.refundCents > 0 ? t('sheets.withRefund', { action, cents: preview.refundCents }) : action;

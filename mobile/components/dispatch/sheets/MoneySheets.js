@@ -3,6 +3,7 @@ import { discountForm, paymentForm, refundForm } from '#domain/schemas/dispatch.
 import { useTranslation } from '../../../localization/useTranslation';
 import { dollarsText } from '../../../utils/format';
 import { ActionSheet } from '../../sheets';
+import { withRefund } from '../../sheets/moneyLabel';
 import { Chip, Field, Notice, Row, Segmented } from '../../ui';
 import { useTyped } from './useTyped';
 
@@ -99,7 +100,7 @@ export function DiscountSheet({ job, sheet }) {
       action="discount"
       schema={discountForm}
       title={t('dispatch.action.discount')}
-      confirmLabel={t('dispatch.discount.confirm')}
+      confirmLabel={withRefund(t, t('dispatch.discount.confirm'))}
       doneMessage={t('dispatch.discount.done')}
     >
       {({ errorOf }) => (
