@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addDays } from '#domain/dates.js';
 
 // A range with more jobs than this fills a page sooner than its first and last job can be found.
@@ -17,16 +18,16 @@ const lastBookedBy = (jobs, day) =>
 /** The condition for jobs whose dates touch a range, with bounds that keep the list from reading history. */
 export async function touchingDates(db, businessId, { from, to }) {
   const jobs = db.selectFrom('jobs').where('businessId', '=', businessId);
-  const touches = (job) =>
+  const touches = (job, pickupDate = 'jobs.pickupDate') =>
     job.and([
-      ...(from ? [job('jobs.pickupDate', '>=', from)] : []),
+      ...(from ? [job(pickupDate, '>=', from)] : []),
       ...(to ? [job('jobs.dropDate', '<=', to)] : []),
     ]);
 
   const { longest } = await jobs.select(({ fn }) => fn.max('rentalDays').as('longest')).executeTakeFirst();
   const sample = jobs
     .select('number')
-    .where(touches)
+    .where((job) => touches(job))
     .$if(Boolean(to), (query) => query.where('pickupDate', '<=', addDays(to, longest ?? 0)))
     .orderBy('pickupDate')
     .limit(WIDE);
@@ -37,7 +38,9 @@ export async function touchingDates(db, businessId, { from, to }) {
     .executeTakeFirst();
   if (count < WIDE)
     return (job) => job.and([job.between('jobs.number', first ?? 0, last ?? 0), touches(job)]);
-  if (!to) return touches;
+  // Joining '' to the date keeps SQLite off the index of dates, from which it would sort the whole range.
+  const inListOrder = (job) => touches(job, sql`"jobs"."pickupDate" || ''`);
+  if (!to) return inListOrder;
   const { number } = await lastBookedBy(jobs, to).executeTakeFirst();
-  return (job) => job.and([job('jobs.number', '<=', number), touches(job)]);
+  return (job) => job.and([job('jobs.number', '<=', number), inListOrder(job)]);
 }
