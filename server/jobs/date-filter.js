@@ -15,19 +15,22 @@ const lastBookedBy = (jobs, day) =>
     .orderBy('number', 'desc')
     .limit(1);
 
+// Joining '' to a date keeps the list off the index of dates, from which it would read and sort the whole range.
+const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+
 /** The condition for jobs whose dates touch a range, with bounds that keep the list from reading history. */
 export async function touchingDates(db, businessId, { from, to }) {
   const jobs = db.selectFrom('jobs').where('businessId', '=', businessId);
-  const touches = (job, pickupDate = 'jobs.pickupDate') =>
+  const touches = (job, dateOf) =>
     job.and([
-      ...(from ? [job(pickupDate, '>=', from)] : []),
-      ...(to ? [job('jobs.dropDate', '<=', to)] : []),
+      ...(from ? [job(dateOf('jobs.pickupDate'), '>=', from)] : []),
+      ...(to ? [job(dateOf('jobs.dropDate'), '<=', to)] : []),
     ]);
 
   const { longest } = await jobs.select(({ fn }) => fn.max('rentalDays').as('longest')).executeTakeFirst();
   const sample = jobs
     .select('number')
-    .where((job) => touches(job))
+    .where((job) => touches(job, sql.ref))
     .$if(Boolean(to), (query) => query.where('pickupDate', '<=', addDays(to, longest ?? 0)))
     .orderBy('pickupDate')
     .limit(WIDE);
@@ -36,11 +39,11 @@ export async function touchingDates(db, businessId, { from, to }) {
     .select(({ fn }) => [fn.min('number').as('first'), fn.max('number').as('last')])
     .select(({ fn }) => fn.countAll().as('count'))
     .executeTakeFirst();
-  if (count < WIDE)
-    return (job) => job.and([job.between('jobs.number', first ?? 0, last ?? 0), touches(job)]);
-  // Joining '' to the date keeps SQLite off the index of dates, from which it would sort the whole range.
-  const inListOrder = (job) => touches(job, sql`"jobs"."pickupDate" || ''`);
-  if (!to) return inListOrder;
-  const { number } = await lastBookedBy(jobs, to).executeTakeFirst();
-  return (job) => job.and([job('jobs.number', '<=', number), inListOrder(job)]);
+
+  const within =
+    (...bounds) =>
+    (job) =>
+      job.and([...bounds.map((bound) => job('jobs.number', ...bound)), touches(job, unindexed)]);
+  if (count < WIDE) return within(['>=', first ?? 0], ['<=', last ?? 0]);
+  return to ? within(['<=', (await lastBookedBy(jobs, to).executeTakeFirst()).number]) : within();
 }
