@@ -18,4 +18,8 @@ export const screenLayout = ({ children }) => <Scene>{children}</Scene>;
 
 export const STACK_OPTIONS = { presentation: 'transparentModal' };
 
-const styles = StyleSheet.create({ scene: { flex: 1 }, covered: { contentVisibility: 'hidden' } });
+const styles = StyleSheet.create({
+  // The tabs switch pointer events off and on, which would otherwise restyle all that inherits them.
+  scene: { flex: 1, pointerEvents: 'auto' },
+  covered: { contentVisibility: 'hidden' },
+});

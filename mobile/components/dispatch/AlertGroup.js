@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
 import { Button, Card, Divider, Icon, MenuRow, Pill, Row, Stack, Text, Touchable } from '../ui';
@@ -21,7 +21,7 @@ const FIX = {
 /** The list that holds all of a kind. */
 const VIEW = { overdue: 'due_pickup', unassigned: 'unassigned', balance_due: 'unpaid' };
 
-export function AlertGroup({ group: { kind, count, items }, onAction }) {
+export const AlertGroup = memo(function AlertGroup({ group: { kind, count, items }, onAction }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
@@ -52,7 +52,7 @@ export function AlertGroup({ group: { kind, count, items }, onAction }) {
       )}
     </Card>
   );
-}
+});
 
 function AlertRow({ kind, item, onAction }) {
   const { t } = useTranslation();

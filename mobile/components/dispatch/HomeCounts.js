@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
@@ -6,12 +7,12 @@ import { Row, Text, Touchable } from '../ui';
 const VIEWS = ['new', 'scheduled', 'on_site', 'due_pickup'];
 
 /** Today's counts, on the header. Each opens its list. */
-export function HomeCounts({ counts }) {
+export const HomeCounts = memo(function HomeCounts({ counts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   return (
-    <Row gap={6} align="stretch">
+    <Row wrap gap={6} align="stretch">
       {VIEWS.map((view) => {
         const label = t(`dispatch.view.${view}`);
         const count = counts?.[view] ?? '–';
@@ -34,13 +35,12 @@ export function HomeCounts({ counts }) {
       })}
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '22%',
+    minWidth: '16%',
     alignItems: 'center',
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { nextDriverMove } from '#domain/job-status.js';
 import { refusalText } from '#domain/refusal.js';
-import { useSheet } from '../../hooks';
+import { useLatest, useSheet } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { prefetch } from '../../services/prefetch';
 import { toast } from '../../services/toast';
@@ -55,18 +55,15 @@ export function useStopSteps(route, { onFinished } = {}) {
 
   useEffect(() => prefetch(loadCamera), []);
 
-  function open(name, job) {
+  const open = useLatest((name, job) => {
     function saved() {
       close();
       if (['deliver', 'complete'].includes(name)) onFinished?.();
     }
     const Chosen = SHEETS[name];
     show(<Chosen job={job} route={route} onSaved={saved} onClose={close} />);
-  }
+  });
+  const depart = useLatest((job) => (job.nextStopDate > route.today ? open('early', job) : setOut(job)));
 
-  return {
-    open,
-    depart: (job) => (job.nextStopDate > route.today ? open('early', job) : setOut(job)),
-    sheet,
-  };
+  return useMemo(() => ({ open, depart, sheet }), [depart, open, sheet]);
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { JobCard } from '../../components/cards/JobCard';
 import { EmptyState, QueryState, Screen } from '../../components/common';
 import { AlertGroup } from '../../components/dispatch/AlertGroup';
@@ -38,11 +39,8 @@ export default function HomeScreen({ navigation }) {
   );
 }
 
-function Today({
-  home: { today, booked, counts, revenue, requests, alerts, ownStops },
-  navigation,
-  onAction,
-}) {
+const Today = memo(function Today({ home, navigation, onAction }) {
+  const { today, booked, counts, revenue, requests, alerts, ownStops } = home;
   const { t } = useTranslation();
   const { money } = useFormat();
   const others = alerts.filter((group) => !isFromTheRoad(group));
@@ -101,4 +99,4 @@ function Today({
       )}
     </>
   );
-}
+});

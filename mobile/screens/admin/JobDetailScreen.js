@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { QueryState, Screen, StatusPill } from '../../components/common';
 import { ContactButtons } from '../../components/dispatch/ContactButtons';
 import { JobFacts } from '../../components/dispatch/detail/JobFacts';
@@ -38,17 +39,7 @@ export default function JobDetailScreen({ route }) {
               <PaymentPill state={job.paymentState} />
             </Row>
             <Unhurried>
-              <JobNotices {...part} />
-              <JobSite {...part} />
-              <JobFacts {...part} />
-              <JobMoney job={job} />
-              <Section title={t('dispatch.job.documents')}>
-                <DocumentList job={job} />
-              </Section>
-              <Section title={t('dispatch.job.timeline')}>
-                <Timeline job={job} />
-              </Section>
-              <JobTerms terms={job.terms} />
+              <JobSections {...part} />
             </Unhurried>
           </>
         )}
@@ -56,3 +47,23 @@ export default function JobDetailScreen({ route }) {
     </Screen>
   );
 }
+
+const JobSections = memo(function JobSections(part) {
+  const { t } = useTranslation();
+  const { job } = part;
+  return (
+    <>
+      <JobNotices {...part} />
+      <JobSite {...part} />
+      <JobFacts {...part} />
+      <JobMoney job={job} />
+      <Section title={t('dispatch.job.documents')}>
+        <DocumentList job={job} />
+      </Section>
+      <Section title={t('dispatch.job.timeline')}>
+        <Timeline job={job} />
+      </Section>
+      <JobTerms terms={job.terms} />
+    </>
+  );
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { addDays } from '#domain/dates.js';
@@ -69,7 +69,7 @@ function DayChoice({ route: { jobs, today }, ...choice }) {
   return <Segmented label={t('driver.route.day')} options={options} {...choice} />;
 }
 
-function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) {
+const Day = memo(function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) {
   const { t } = useTranslation();
   const isToday = day === today;
   const stops = stopsOn(jobs, day, today);
@@ -114,7 +114,7 @@ function Day({ route: { jobs, today, driver }, day, steps, isOwn, navigation }) 
       <ComingUp jobs={later} onOpen={open} />
     </>
   );
-}
+});
 
 function NoStops({ isToday, finished }) {
   const { t } = useTranslation();
