@@ -3,7 +3,8 @@ import { Animated, Platform } from 'react-native';
 import { useTheme } from '../styles';
 import { useReducedMotion } from './useReducedMotion';
 
-export const NATIVE_DRIVER = Platform.OS !== 'web';
+// Lists draw no more rows while an "interaction" runs.
+export const IN_BACKGROUND = { useNativeDriver: Platform.OS !== 'web', isInteraction: false };
 
 /** An Animated value that springs to `target`, or jumps there for someone who asked for less motion. */
 export function useSpring(target, from = target) {
@@ -13,7 +14,7 @@ export function useSpring(target, from = target) {
 
   useEffect(() => {
     if (reduced) return value.setValue(target);
-    const motion = Animated.spring(value, { ...spring, toValue: target, useNativeDriver: NATIVE_DRIVER });
+    const motion = Animated.spring(value, { ...spring, ...IN_BACKGROUND, toValue: target });
     motion.start();
     return () => motion.stop();
   }, [reduced, spring, target, value]);

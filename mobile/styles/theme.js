@@ -13,7 +13,13 @@ const type = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 };
 
-const spring = { damping: 22, stiffness: 280, mass: 0.9 };
+const spring = {
+  damping: 22,
+  stiffness: 280,
+  mass: 0.9,
+  restDisplacementThreshold: 0.01,
+  restSpeedThreshold: 1,
+};
 
 const onBothThemes = {
   onHeader: '#FFFFFF',

@@ -1,45 +1,51 @@
 import { useEffect, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { NATIVE_DRIVER } from '../../hooks/useSpring';
+import { IN_BACKGROUND } from '../../hooks/useSpring';
 import { useTranslation } from '../../localization/useTranslation';
-import { radius, useTheme } from '../../styles';
+import { makeStyles } from '../../styles';
 import { Card } from './Card';
-import { Row, Stack } from './Layout';
 
-/** A pulsing block where content is about to be. */
-export function Skeleton({ width = '100%', height = 16, style }) {
-  const { colors } = useTheme();
+function Pulse({ style, ...rest }) {
   const reduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
     if (reduced) return undefined;
-    const fade = (toValue) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: NATIVE_DRIVER });
+    const fade = (toValue) => Animated.timing(opacity, { toValue, duration: 700, ...IN_BACKGROUND });
     const pulse = Animated.loop(Animated.sequence([fade(0.45), fade(1)]));
     pulse.start();
     return () => pulse.stop();
   }, [opacity, reduced]);
 
-  const block = { width, height, opacity, borderRadius: radius.sm, backgroundColor: colors.sunken };
-  return <Animated.View style={[block, style]} />;
+  return <Animated.View style={[style, { opacity }]} {...rest} />;
+}
+
+/** A pulsing block where content is about to be. */
+export function Skeleton({ width = '100%', height = 16, style }) {
+  return <Pulse style={[useStyles().block, { width, height }, style]} />;
 }
 
 export function SkeletonCards({ count = 3 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
+    <Pulse accessible role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
-          <Row justify="space-between">
-            <Skeleton width="45%" height={20} />
-            <Skeleton width={76} height={20} />
-          </Row>
-          <Skeleton width="80%" />
-          <Skeleton width="60%" />
+          {[styles.title, styles.long, styles.short].map((line, place) => (
+            <View key={place} style={[styles.block, line]} />
+          ))}
         </Card>
       ))}
-    </Stack>
+    </Pulse>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  block: { borderRadius: radius.sm, backgroundColor: colors.sunken },
+  cards: { gap: space.ms },
+  title: { width: '45%', height: 20 },
+  long: { width: '80%', height: 16 },
+  short: { width: '60%', height: 16 },
+}));
