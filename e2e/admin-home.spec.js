@@ -1,21 +1,8 @@
-import { MONDAY_MORNING } from '../server/testing/harness.js';
 import { DECLINED_CARD } from '../server/testing/hauler.js';
-import {
-  cardsOf,
-  confirm,
-  expectState,
-  fill,
-  phoneBooking,
-  reload,
-  sheetOf,
-  shown,
-} from './support/dispatch.js';
-import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+import { cardsOf, confirm, expectState, fill, phoneBooking, sheetOf, shown } from './support/dispatch.js';
+import { expect, expectAccessible, onMonday, reload, shoot, tap, test } from './support/fixtures.js';
 
-test.use({
-  serverOptions: { now: MONDAY_MORNING },
-  haulerOptions: { containers: 6, rules: { minLeadHours: 0 } },
-});
+test.use(onMonday({ containers: 6, rules: { minLeadHours: 0 } }));
 
 test('from Home, three taps accept a request and give it a driver', async ({ hauler, openApp }) => {
   const job = await hauler.book();

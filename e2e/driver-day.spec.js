@@ -2,14 +2,13 @@ import sharp from 'sharp';
 import {
   allSent,
   expectPicture,
-  reload,
   stopCard,
   stopToday,
   takePhoto,
   WITH_CAMERA,
   WORKING_DAY,
 } from './support/driving.js';
-import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+import { expect, expectAccessible, reload, shoot, tap, test } from './support/fixtures.js';
 
 test.use(WORKING_DAY);
 
@@ -145,6 +144,9 @@ test('a driver reports a fee with a photo, and then a problem', async ({ openApp
   await tap(driver, 'The spot is blocked', 'radio');
   await driver.getByRole('textbox', { name: 'Note for the office' }).fill('A van is in the drive');
   await shoot(driver, 'problem');
+  // As when the keyboard opens.
+  await driver.setViewportSize({ width: 390, height: 400 });
+  await expect(driver.getByRole('textbox', { name: 'Note for the office' })).toBeInViewport({ ratio: 1 });
   await tap(driver, 'Tell the office');
   await expect(driver.getByRole('button', { name: 'En route' })).toBeVisible();
   await expect

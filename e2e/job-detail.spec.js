@@ -1,4 +1,3 @@
-import { MONDAY_MORNING } from '../server/testing/harness.js';
 import { DECLINED_CARD } from '../server/testing/hauler.js';
 import {
   chooseAction,
@@ -6,20 +5,18 @@ import {
   expectState,
   fill,
   phoneBooking,
-  reload,
   sheetOf,
   shown,
 } from './support/dispatch.js';
-import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+import { expect, expectAccessible, onMonday, reload, shoot, tap, test } from './support/fixtures.js';
 
 const zones = [
   { name: 'Central', zips: ['78701'], feeCents: 0 },
   { name: 'East', zips: ['78702'], feeCents: 2000 },
 ];
-test.use({
-  serverOptions: { now: MONDAY_MORNING },
-  haulerOptions: { business: { zones }, rules: { terms: 'Level loads only.', bannedItems: 'Paint, tires' } },
-});
+test.use(
+  onMonday({ business: { zones }, rules: { terms: 'Level loads only.', bannedItems: 'Paint, tires' } }),
+);
 
 const menuOf = async (page) => {
   await tap(page, 'Actions');

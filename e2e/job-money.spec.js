@@ -1,4 +1,3 @@
-import { MONDAY_MORNING } from '../server/testing/harness.js';
 import { GOOD_CARD, uploadPhoto } from '../server/testing/hauler.js';
 import {
   chooseAction,
@@ -6,13 +5,12 @@ import {
   expectState,
   fill,
   phoneBooking,
-  reload,
   sheetOf,
   shown,
 } from './support/dispatch.js';
-import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+import { expect, expectAccessible, onMonday, reload, shoot, tap, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: MONDAY_MORNING } });
+test.use(onMonday());
 
 test('a refund is part or all of what was paid, and never more', async ({ hauler, openApp }) => {
   const job = await hauler.takeTo(await hauler.book(), 'accepted');

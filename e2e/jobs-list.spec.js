@@ -1,15 +1,11 @@
-import { MONDAY_MORNING } from '../server/testing/harness.js';
 import { cardsOf, confirm, fill, phoneBooking, sheetOf, shown } from './support/dispatch.js';
-import { expect, expectAccessible, shoot, tap, test } from './support/fixtures.js';
+import { expect, expectAccessible, onMonday, shoot, tap, test } from './support/fixtures.js';
 
 const zones = [
   { name: 'Central', zips: ['78701'], feeCents: 0 },
   { name: 'East', zips: ['78702'], feeCents: 2500 },
 ];
-test.use({
-  serverOptions: { now: MONDAY_MORNING },
-  haulerOptions: { containers: 6, business: { zones } },
-});
+test.use(onMonday({ containers: 6, business: { zones } }));
 
 const expectJobs = (page, ...jobs) =>
   expect(cardsOf(page))

@@ -1,10 +1,9 @@
 import sharp from 'sharp';
-import { MONDAY_MORNING } from '../server/testing/harness.js';
 import * as booking from './support/booking.js';
 import { CALLER, confirm, expectState, fill, shown } from './support/dispatch.js';
-import { expect, shoot, tap, test } from './support/fixtures.js';
+import { expect, onMonday, shoot, tap, test } from './support/fixtures.js';
 
-test.use({ serverOptions: { now: MONDAY_MORNING } });
+test.use(onMonday());
 
 async function choosePhoto(page, title) {
   const buffer = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'green' } })

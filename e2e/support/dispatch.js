@@ -30,5 +30,3 @@ export async function confirm(page, name) {
 /** A booking that the owner took by phone, with no card. */
 export const phoneBooking = (hauler, fields) =>
   hauler.book({ by: hauler.owner, card: null, customer: CALLER, contactPhone: undefined, ...fields });
-
-export const reload = (hauler, job) => hauler.owner.get(`/jobs/${job.id}`);

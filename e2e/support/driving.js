@@ -1,18 +1,12 @@
-import { MONDAY_MORNING } from '../../server/testing/harness.js';
-import { expect, tap } from './fixtures.js';
+import { expect, onMonday, tap } from './fixtures.js';
 
 /** For `test.use`: a business whose clock stands in the morning, and that delivers on the day. */
-export const WORKING_DAY = {
-  serverOptions: { now: MONDAY_MORNING },
-  haulerOptions: { containers: 4, rules: { minLeadHours: 0 } },
-};
+export const WORKING_DAY = onMonday({ containers: 4, rules: { minLeadHours: 0 } });
 
 export const WITH_CAMERA = { permissions: ['camera'] };
 
 export const stopToday = async (hauler, status, fields) =>
   hauler.takeTo(await hauler.book({ dropDate: hauler.day(0), pickupDate: hauler.day(5), ...fields }), status);
-
-export const reload = (hauler, job) => hauler.owner.get(`/jobs/${job.id}`);
 
 export const stopCard = (page, address) => page.getByRole('button', { name: new RegExp(`^\\d.*${address}`) });
 

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { startServer } from '../../server/testing/harness.js';
+import { MONDAY_MORNING, startServer } from '../../server/testing/harness.js';
 import { createHauler } from '../../server/testing/hauler.js';
 
 export { expect };
@@ -72,6 +72,12 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
+
+/** For `test.use`: a business whose clock stands on a Monday morning. */
+export const onMonday = (haulerOptions = {}) => ({ serverOptions: { now: MONDAY_MORNING }, haulerOptions });
+
+/** The job as the server has it now. */
+export const reload = (hauler, job) => hauler.owner.get(`/jobs/${job.id}`);
 
 /** Waits until the browser has stored the whole app. */
 export const readyForOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
