@@ -20,6 +20,10 @@ const project = (platform) => ({
   modulePaths: ['<rootDir>/node_modules'],
   moduleNameMapper: {
     '^#domain/(.*)$': '<rootDir>/../domain/$1',
+    // The sources, which Metro takes and bundling/ trims.
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
     // The Node build makes real requests.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },

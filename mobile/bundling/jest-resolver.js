@@ -4,5 +4,7 @@ const { isLeftOut } = require('./unused-files');
 
 module.exports = (request, options) => {
   const file = resolve(request, options);
-  return isLeftOut(file, 'android') ? require.resolve('metro-runtime/src/modules/empty-module.js') : file;
+  return isLeftOut(file, 'android', true)
+    ? require.resolve('metro-runtime/src/modules/empty-module.js')
+    : file;
 };

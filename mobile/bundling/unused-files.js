@@ -47,6 +47,13 @@ const UNUSED = [
     names: /reanimated\/\S*\bweb\b/,
   },
   {
+    // Called only while developing. It brings all of semver along.
+    library: 'react-native-reanimated',
+    keptInDev: true,
+    parts: ['scripts/validate-worklets-version.js'],
+    names: /validate-worklets-version/,
+  },
+  {
     library: 'react-native-svg',
     on: ['web'],
     parts: ['lib/module/xml.js'],
@@ -55,7 +62,6 @@ const UNUSED = [
   {
     // The app draws its own headers and tab bar. The two rules after this one see that it still does.
     library: '@react-navigation/elements',
-    on: ['web'],
     parts: [
       ...inside('lib/module', 'Badge.js Button.js PlatformPressable.js'),
       ...inside('lib/module/Header', 'Header.js HeaderBackButton.js HeaderBackground.js HeaderButton.js'),
@@ -65,7 +71,6 @@ const UNUSED = [
   },
   {
     library: '@react-navigation/bottom-tabs',
-    on: ['web'],
     parts: ['lib/module/views/BottomTabItem.js'],
     names: /\bBottomTabBar\b|\.Navigator\s(?![^>]*tabBar=[^>]*headerShown: false)/,
   },
@@ -105,10 +110,10 @@ for (const { library, parts } of UNUSED) {
 const rulesFor = (file, platform) =>
   UNUSED.filter(({ library, on }) => isIn(file, library) && (!on || on.includes(platform)));
 
-const isLeftOut = (file, platform) =>
-  rulesFor(file, platform).some(({ library, parts }) =>
-    parts.some((part) => isIn(file, `${library}/${part}`)),
-  );
+const isLeftOut = (file, platform, dev) =>
+  rulesFor(file, platform)
+    .filter(({ keptInDev }) => !(dev && keptInDev))
+    .some(({ library, parts }) => parts.some((part) => isIn(file, `${library}/${part}`)));
 
 /** Throws if `importer`, which asks for `file`, names a part of that library that is left out. */
 function checkImporter(file, importer, platform) {

@@ -131,7 +131,7 @@ test('a queue stored in format 1 is sent, and its refused change keeps its photo
 async function dragFirstDown(job) {
   const layout = { height: 100 };
   for (const handle of await screen.findAllByTestId(/^drag-/, { includeHiddenElements: true })) {
-    fireEvent(handle, 'layout', { nativeEvent: { layout } });
+    await act(async () => fireEvent(handle, 'layout', { nativeEvent: { layout } }));
   }
   const path = [300, 300, 340, 380, 380].map((absoluteY) => ({ absoluteY }));
   await act(async () => fireGestureHandler(getByGestureTestId(`drag-${job.id}`), path));
