@@ -24,6 +24,7 @@ const project = (platform) => ({
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     '^react-native-gesture-handler/jest-utils$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
+    '^react-native-svg(/css)?$': '<rootDir>/node_modules/react-native-svg/src$1',
     // The Node build makes real requests.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
