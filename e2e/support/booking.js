@@ -22,8 +22,12 @@ export async function showDay(page, day) {
   const forward = page.getByRole('button', { name: 'Next month' });
   const back = page.getByRole('button', { name: 'Previous month' });
   await forward.waitFor();
-  while (!(await dayButton(page, day).count()) && (await back.isEnabled())) await back.tap();
-  while (!(await dayButton(page, day).count())) await forward.tap();
+  async function isShown() {
+    await page.locator('[data-testid=days][aria-busy=false]').waitFor();
+    return dayButton(page, day).count();
+  }
+  while (!(await isShown()) && (await back.isEnabled())) await back.tap();
+  while (!(await isShown())) await forward.tap();
   return dayButton(page, day);
 }
 

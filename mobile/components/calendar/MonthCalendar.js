@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormat, useLatest } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles } from '../../styles';
-import { Card, IconButton, Row, Text, Touchable } from '../ui';
+import { Card, IconButton, Row, Stack, Text, Touchable } from '../ui';
 import { monthOf, nextMonth, previousMonth, weeksOf } from './months';
 
 /**
@@ -15,9 +15,10 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  // A new month's title answers the tap, and its days follow.
+  // A new month's title answers the tap, and its days follow. The old ones can't be chosen meanwhile.
   const drawn = useDeferredValue(month);
-  const press = useLatest(onPressDay);
+  const turning = drawn !== month;
+  const press = useLatest((day) => turning || onPressDay(day));
   const weeks = weeksOf(drawn).filter((week) => !first || week[6] >= first);
   const title = format.day(month, 'LLLL yyyy');
 
@@ -41,25 +42,27 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
         />
       </Row>
       <Weekdays />
-      {weeks.map((week) => (
-        <Row key={week[0]} gap={0}>
-          {week.map((day) =>
-            day < first ? (
-              <View key={day} style={styles.cell} />
-            ) : (
-              <Day
-                key={day}
-                day={day}
-                month={drawn}
-                today={today}
-                {...placeIn(range, day)}
-                {...describe(day)}
-                onPress={onPressDay && press}
-              />
-            ),
-          )}
-        </Row>
-      ))}
+      <Stack testID="days" gap={2} aria-busy={turning} style={turning && styles.turning}>
+        {weeks.map((week) => (
+          <Row key={week[0]} gap={0}>
+            {week.map((day) =>
+              day < first ? (
+                <View key={day} style={styles.cell} />
+              ) : (
+                <Day
+                  key={day}
+                  day={day}
+                  month={drawn}
+                  today={today}
+                  {...placeIn(range, day)}
+                  {...describe(day)}
+                  onPress={onPressDay && press}
+                />
+              ),
+            )}
+          </Row>
+        ))}
+      </Stack>
     </Card>
   );
 }
@@ -134,6 +137,7 @@ const Day = memo(function Day({ day, month, today, starts, ends, banded, blocked
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   calendar: { gap: 2, padding: space.xs, paddingBottom: space.sm },
   title: { textTransform: 'capitalize' },
+  turning: { opacity: 0.4 },
   weekday: { flex: 1, textTransform: 'capitalize' },
   cell: { flex: 1, height: size.target, alignItems: 'center' },
   band: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, backgroundColor: colors.primarySoft },
