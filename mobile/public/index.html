@@ -28,6 +28,9 @@
       #root {
         display: flex;
       }
+      [data-touchable]:active:not([aria-disabled='true']) {
+        opacity: 0.7;
+      }
       /* The splash screen, until the app draws itself. */
       #root:empty {
         background: linear-gradient(135deg, #047857, #455a64);

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { addressKey } from '#domain/address.js';
 import { datesRefusal } from '#domain/booking-dates.js';
 import { formatPhone, parsePhone } from '#domain/contact.js';
@@ -30,9 +30,11 @@ export function useBookingFlow() {
   const steps = stepsFor(isStaff);
   const wanted = stepToShow(steps, form);
 
+  // The calendar is two steps on, so it is asked for once the choice of a size has been drawn.
+  const calendarSize = useDeferredValue(size);
   const calendarQuery = useRentalCalendar({
-    sizeId: size?.id,
-    sizeLabel: size?.label,
+    sizeId: calendarSize?.id,
+    sizeLabel: calendarSize?.label,
     waived: form.waiveRules,
   });
   const { place, unserved } = usePlace(form);

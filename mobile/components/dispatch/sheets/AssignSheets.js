@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { later } from '#domain/dates.js';
 import { nextStop } from '#domain/job-status.js';
-import { useSession } from '../../../hooks';
+import { useLatest, useSession } from '../../../hooks';
 import { useTranslation } from '../../../localization/useTranslation';
 import { toast } from '../../../services/toast';
 import { useListContainersQuery } from '../../../store/endpoints/containers';
@@ -29,11 +30,11 @@ function AssignSheet({ job, sheet, title, hint, query, rowsOf, release }) {
       )}
     </>
   );
-  const mark = ({ body, chosen }) => {
-    const sending = isLoading && JSON.stringify(body) === JSON.stringify(originalArgs.body);
-    if (sending) return <ActivityIndicator />;
-    return chosen ? <Icon name="check" color="primary" /> : undefined;
-  };
+  const isSending = (body) => isLoading && JSON.stringify(body) === JSON.stringify(originalArgs.body);
+  const choose = useLatest((key) => {
+    const row = rowsOf(query.data).find((each) => each.key === key);
+    if (!isLoading) return row.chosen ? sheet.onClose() : assign(row);
+  });
 
   return (
     <Sheet {...sheet} title={title} footer={footer}>
@@ -41,15 +42,8 @@ function AssignSheet({ job, sheet, title, hint, query, rowsOf, release }) {
       <QueryState query={query} skeleton={<Skeleton height={130} />}>
         {(data) => (
           <Menu>
-            {rowsOf(data).map(({ key, body, chosen, done, ...row }) => (
-              <MenuRow
-                key={key}
-                {...row}
-                aria-current={chosen}
-                disabled={isLoading}
-                right={mark({ body, chosen })}
-                onPress={() => (chosen ? sheet.onClose() : assign({ body, done }))}
-              />
+            {rowsOf(data).map(({ key, body, done: _done, ...row }) => (
+              <Choice key={key} id={key} {...row} sending={isSending(body)} onChoose={choose} />
             ))}
           </Menu>
         )}
@@ -57,6 +51,18 @@ function AssignSheet({ job, sheet, title, hint, query, rowsOf, release }) {
     </Sheet>
   );
 }
+
+const Choice = memo(function Choice({ id, chosen, sending, onChoose, ...row }) {
+  const tick = chosen ? <Icon name="check" color="primary" /> : undefined;
+  return (
+    <MenuRow
+      {...row}
+      aria-current={chosen}
+      right={sending ? <ActivityIndicator /> : tick}
+      onPress={() => onChoose(id)}
+    />
+  );
+});
 
 export function DriverSheet({ job, sheet }) {
   const { t } = useTranslation();
