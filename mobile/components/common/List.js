@@ -42,7 +42,7 @@ export function List({ query, items, header, empty = null, ...rest }) {
       // Short batches leave room for taps, and few rows make a screen cheap to come back to.
       maxToRenderPerBatch={3}
       updateCellsBatchingPeriod={16}
-      windowSize={9}
+      windowSize={6}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={usePullToRefresh(query.refetch)}

@@ -52,15 +52,15 @@ export function Screen({
       <View style={styles.page}>
         <OfflineStrip />
         <PageBottomInset value={bottomInset}>
-          {scroll ? (
-            <ScrollingPage footerHeight={footer ? footerHeight : 0} {...scrollProps}>
-              <AfterPaint>{children}</AfterPaint>
-            </ScrollingPage>
-          ) : (
-            <View style={[styles.readable, styles.fill]}>
-              <AfterPaint>{children}</AfterPaint>
-            </View>
-          )}
+          <AfterPaint>
+            {scroll ? (
+              <ScrollingPage footerHeight={footer ? footerHeight : 0} {...scrollProps}>
+                {children}
+              </ScrollingPage>
+            ) : (
+              <View style={[styles.readable, styles.fill]}>{children}</View>
+            )}
+          </AfterPaint>
         </PageBottomInset>
       </View>
       {Boolean(footer) && (

@@ -67,18 +67,20 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={close} />
           </Row>
-          <Lockable
-            scroller={SheetScrollView}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, Boolean(subtitle) && styles.underSubtitle]}
-          >
-            {Boolean(subtitle) && (
-              <Text variant="small" color="quiet">
-                {subtitle}
-              </Text>
-            )}
-            <AfterPaint>{children}</AfterPaint>
-          </Lockable>
+          <AfterPaint>
+            <Lockable
+              scroller={SheetScrollView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, Boolean(subtitle) && styles.underSubtitle]}
+            >
+              {Boolean(subtitle) && (
+                <Text variant="small" color="quiet">
+                  {subtitle}
+                </Text>
+              )}
+              {children}
+            </Lockable>
+          </AfterPaint>
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
         </Animated.View>
       </AboveKeyboard>

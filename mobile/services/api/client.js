@@ -5,7 +5,8 @@ import { i18n } from '../../localization';
 const TIMEOUT_MS = 15_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
-const client = axios.create({ timeout: TIMEOUT_MS });
+// The app sends a token, so there is no cookie to look for.
+const client = axios.create({ timeout: TIMEOUT_MS, withXSRFToken: false });
 
 export const serverAddress = (path) => `${config.serverUrl}${path}`;
 
