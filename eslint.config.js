@@ -37,6 +37,14 @@ export default defineConfig([
       'no-console': ['error', { allow: ['warn', 'error'] }],
       'import/no-unresolved': ['error', { ignore: ['^#domain/'] }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layering }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal, JSXFragment > JSXExpressionContainer > Literal",
+          message: 'Text outside a Text, even a space, is an error on a phone, though a browser shows it.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

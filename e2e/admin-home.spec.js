@@ -149,3 +149,22 @@ test('a booking that an overdue container threatens is moved from its alert', as
   await expect(shown(page, 'Booking at risk')).toHaveCount(0);
   expect((await reload(hauler, next)).dropDate).toBe(day(7));
 });
+
+test("a card's button is busy until its job has loaded, and says when it can't load", async ({
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.book();
+  const page = await openApp(hauler.owner);
+  const accept = page.getByRole('button', { name: 'Accept, job 1001' });
+  const held = new Promise((hold) => page.route(`**/jobs/${job.id}`, hold, { times: 1 }));
+
+  await accept.tap();
+  await expect(accept).toHaveAttribute('aria-busy', 'true');
+  await (await held).fulfill({ status: 503, json: { message: 'Try again in a moment.' } });
+  await expect(page.getByTestId('toast')).toContainText('Try again in a moment.');
+  await expect(sheetOf(page)).toHaveCount(0);
+
+  await accept.tap();
+  await expect(sheetOf(page)).toContainText('$433.00');
+});

@@ -51,8 +51,12 @@ export async function shoot(page, name) {
     .toFile(path.join(dir, `${name}.png`));
 }
 
+/** Waits for what is drawn after a screen's or a sheet's frame. */
+export const fullyDrawn = (page) => page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+
 /** What axe finds serious or critical, by all its rules or only by these. */
 export async function accessFaults(page, rules) {
+  await fullyDrawn(page);
   // The app has no frames, so axe can skip the second page that it opens to join their results.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   // A sheet under another can't be reached, and react-native-web takes its role away.

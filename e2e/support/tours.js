@@ -4,10 +4,12 @@ import { field, goOn, tapDays, typeCard } from './booking.js';
 import { confirm, sheetOf } from './dispatch.js';
 import { setOffline, takePhoto, WITH_CAMERA } from './driving.js';
 import { expect, tap } from './fixtures.js';
+import { fullyDrawn } from './looks.js';
 
 function guide(page, look) {
   const see = async (name) => {
     await page.getByRole('heading').first().waitFor();
+    await fullyDrawn(page);
     await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
     await look(page, name);
   };

@@ -10,7 +10,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useReducedMotion, useSession } from '../hooks';
-import { useTranslation } from '../localization/useTranslation';
 import { warmUp } from '../services/prefetch';
 import { nextPathSet, selectScope } from '../store/slices/session';
 import { useTheme } from '../styles';
@@ -29,7 +28,6 @@ export function RootNavigator() {
 }
 
 function Navigator({ audience }) {
-  const { t } = useTranslation();
   const navigation = useNavigationContainerRef();
   const animation = useReducedMotion() ? 'none' : 'default';
   const [screens] = useState(() => screensFor(audience));
@@ -50,7 +48,7 @@ function Navigator({ audience }) {
       linking={linking}
       initialState={initialState}
       onUnhandledAction={openTab}
-      documentTitle={{ formatter: () => t('common.appName') }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenLayout={screenLayout}

@@ -34,9 +34,9 @@ export function TabBar({ tabs, current, onSelect }) {
 
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
-      <Fade />{' '}
+      <Fade />
       <View style={[styles.bar, { maxWidth: Math.min(size.readable, tabs.length * WIDEST_TAB) }]}>
-        <Glass />{' '}
+        <Glass />
         <View
           role="tablist"
           style={styles.tabs}

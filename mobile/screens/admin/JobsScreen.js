@@ -1,24 +1,15 @@
-import { EmptyState, Screen } from '../../components/common';
-import { ActiveFilters } from '../../components/dispatch/ActiveFilters';
+import { Screen } from '../../components/common';
+import { FilteredJobs } from '../../components/dispatch/FilteredJobs';
 import { FilterSheet } from '../../components/dispatch/FilterSheet';
-import { JobList } from '../../components/dispatch/JobList';
-import { IconButton, Row, SearchField, Segmented, Unhurried } from '../../components/ui';
+import { IconButton, Row, SearchField, Unhurried } from '../../components/ui';
 import { useSheet } from '../../hooks';
-import { JOB_TABS, useJobFilters } from '../../hooks/useJobFilters';
+import { useJobFilters } from '../../hooks/useJobFilters';
 import { useTranslation } from '../../localization/useTranslation';
-import { useGetHomeQuery } from '../../store/endpoints/home';
-import { useListJobsInfiniteQuery } from '../../store/endpoints/jobs';
-
-const cleared = (names) => Object.fromEntries(names.map((name) => [name, undefined]));
-const NARROWING = ['view', 'from', 'to', 'driverId', 'zoneId'];
 
 export default function JobsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { filters, change, query } = useJobFilters(route.params);
   const { sheet, show, close } = useSheet();
-  const jobs = useListJobsInfiniteQuery(query);
-  const neverBooked = useGetHomeQuery().data?.booked === false;
-  const narrowed = NARROWING.some((name) => filters[name]);
 
   function apply(chosen) {
     close();
@@ -57,54 +48,12 @@ export default function JobsScreen({ navigation, route }) {
       />
     </Row>
   );
-  const tabs = (
-    <>
-      <Segmented
-        label={t('dispatch.jobs.show')}
-        options={JOB_TABS.map((value) => ({ value, label: t(`dispatch.jobs.tab.${value}`) }))}
-        value={filters.tab}
-        onChange={(tab) => change({ tab, view: undefined })}
-      />
-      <ActiveFilters filters={filters} onClear={(names) => change(cleared(names))} />
-    </>
-  );
-
-  let empty = <EmptyState icon="check-circle" title={t(`dispatch.jobs.empty.${filters.tab ?? 'open'}`)} />;
-  if (neverBooked) {
-    const share = {
-      title: t('dispatch.jobs.shareCode'),
-      icon: 'share-2',
-      onPress: () => navigation.navigate('ShareCode'),
-    };
-    empty = <EmptyState icon="clipboard" title={t('dispatch.jobs.none')} action={share} />;
-  } else if (query.q || narrowed) {
-    const widen = query.q
-      ? {
-          title: t('dispatch.jobs.searchAll'),
-          onPress: () => change({ ...cleared(NARROWING), tab: undefined }),
-        }
-      : { title: t('dispatch.filter.clear'), onPress: () => change(cleared(NARROWING)) };
-    empty = (
-      <EmptyState
-        icon="search"
-        title={t('dispatch.jobs.noMatch')}
-        message={query.q && t('dispatch.jobs.searchHint')}
-        action={(filters.tab || narrowed) && { ...widen, variant: 'secondary' }}
-      />
-    );
-  }
 
   return (
     <Screen scroll={false} title={t('common.tabs.Jobs')} right={buttons} header={search} sheet={sheet}>
       <Unhurried>
-        {/* Another filter's jobs never stand in for these while they load. */}
-        <JobList
-          query={{ ...jobs, data: jobs.currentData }}
-          header={tabs}
-          collecting={filters.tab === 'unpaid'}
-          empty={empty}
-        />
-      </Unhurried>{' '}
+        <FilteredJobs filters={filters} change={change} query={query} />
+      </Unhurried>
     </Screen>
   );
 }

@@ -38,7 +38,6 @@ export default function StopDetailScreen({ navigation, route: { params } }) {
         <QueryState query={query}>
           {() => (
             <Unhurried>
-              {' '}
               <StopPlace job={job} today={route.today} />
               <StopLoad job={job} />
               <Reports job={job} route={route} steps={steps} />
