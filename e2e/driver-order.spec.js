@@ -31,6 +31,8 @@ async function dragByTouch(page, handle, y, arrived) {
   for (let step = 1; step <= 20; step += 1)
     await touch('touchMove', from.y + 10 + ((y - from.y) * step) / 20);
   await arrived();
+  // A finger that lifts while moving flings, and Chrome spends the next tap on stopping that.
+  await page.waitForTimeout(200);
   await touch('touchEnd');
 }
 

@@ -51,8 +51,9 @@ export async function shoot(page, name) {
     .toFile(path.join(dir, `${name}.png`));
 }
 
-/** Waits for what is drawn after a screen's or a sheet's frame. */
-export const fullyDrawn = (page) => page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+/** Waits for what is drawn after a screen's or a sheet's frame: a background task runs only after React's own. */
+export const fullyDrawn = (page) =>
+  page.evaluate(() => scheduler.postTask(() => {}, { priority: 'background' }));
 
 /** What axe finds serious or critical, by all its rules or only by these. */
 export async function accessFaults(page, rules) {

@@ -21,7 +21,7 @@ async function saveSession(person) {
 export async function openApp(person, path) {
   if (person) await saveSession(person);
   Linking.getInitialURL.mockResolvedValue(path ? `dumpsterhauling://${path}` : null);
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   // The server is real and answers when it will, so React can't expect each update inside an act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());

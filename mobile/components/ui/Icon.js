@@ -49,7 +49,13 @@ export function IconTile({ name, tone = 'success', size = 40 }) {
 }
 
 const glyph = stylesBy(
-  (size) => ({ fontFamily: Feather.getFontFamily(), fontSize: size, width: size, height: size }),
+  (size) => ({
+    fontFamily: Feather.getFontFamily(),
+    fontSize: size,
+    width: size,
+    height: size,
+    includeFontPadding: false,
+  }),
   [13, 14, 15, 16, 18, 20, 21, 22],
 );
 

@@ -34,7 +34,7 @@ const fire = (...event) => act(async () => fireEvent(...event));
 async function pickDate(label, day) {
   await press(label);
   // The picker answers on the phone's clock, here late in the evening.
-  await fire(screen.getByTestId('date-picker'), 'valueChange', {}, new Date(`${day}T23:30:00`));
+  await fire(await screen.findByTestId('date-picker'), 'valueChange', {}, new Date(`${day}T23:30:00`));
   if (Platform.OS === 'ios') await press('Done');
   await screen.findByText(formatDay(day, 'en', 'shortDay'));
 }
