@@ -6,7 +6,7 @@ import { findContainerFor } from './reservations.js';
 import { saveJob } from './store.js';
 import { attachPhoto, countedTime, raiseAlert, recordEvent } from './timeline.js';
 
-export const ROAD_ACTIONS = ['problem', 'weight', 'fees'];
+const ROAD_ACTIONS = ['problem', 'weight', 'fees'];
 const ROAD_STATUSES = ['en_route_drop', 'on_site', 'en_route_pick', 'completed'];
 
 const hasDriven = (job, userId) =>
@@ -36,7 +36,7 @@ async function strand(work, job, reportedId) {
   if (job.containerId) await moveRivals(work, rivals);
 }
 
-export async function keepEvidence(work, job, action, body, { mayStrand = true } = {}) {
+export async function keepEvidence(work, job, action, body) {
   const { status, photoId, ticketPhotoId, note, tons, pounds } = body;
   const at = countedTime(work, job, body.at);
   await attachPhoto(work, job, photoId);
@@ -49,7 +49,7 @@ export async function keepEvidence(work, job, action, body, { mayStrand = true }
         : pounds != null && { context: 'pounds', amount: pounds };
     recordEvent(work, job, 'conflict_weight', { params: weight || undefined, photoId: ticketPhotoId, at });
   }
-  const isStranded = mayStrand && status === 'on_site' && job.state === 'cancelled' && !job.stranded;
+  const isStranded = status === 'on_site' && job.state === 'cancelled' && !job.stranded;
   raiseAlert(work, job, isStranded ? 'stranded' : 'conflict', note);
   if (isStranded) await strand(work, job, body.containerId);
   await notify(work, job, 'staff', isStranded ? 'stranded' : 'conflict');

@@ -4,9 +4,7 @@ import { id, idParams } from '#domain/schemas/common.js';
 import { actionBodies, actionQuery, feeDecision, jobsQuery, voidReason } from '#domain/schemas/jobs.js';
 import { voidPayment } from '../billing/void-payment.js';
 import { actOnJob, resolveAlert } from './actions.js';
-import { ROAD_ACTIONS } from './conflicts.js';
 import { decideFee } from './fees.js';
-import { takeLateReport } from './late-reports.js';
 import { jobsPageJson } from './list.js';
 import { replyWithJob, viewJob } from './reply.js';
 import { openJob, saveJob } from './store.js';
@@ -30,12 +28,10 @@ export default async function jobRoutes(app) {
   });
 
   for (const [action, body] of Object.entries(actionBodies)) {
-    const takesLateReports = action === 'status' || ROAD_ACTIONS.includes(action);
-    const schema = { params: idParams, querystring: actionQuery, body };
-    app.post(`/jobs/:id/${action}`, { config: { ...config, takesLateReports }, schema }, (request) =>
-      request.actor.stoppedDrivingAt
-        ? takeLateReport(request, action)
-        : replyWithJob(request, (work) => actOnJob(work, request.params.id, action, request.body)),
+    app.post(
+      `/jobs/:id/${action}`,
+      { config, schema: { params: idParams, querystring: actionQuery, body } },
+      (request) => replyWithJob(request, (work) => actOnJob(work, request.params.id, action, request.body)),
     );
   }
 

@@ -23,7 +23,7 @@ export default async function photoRoutes(app) {
   const store = openPhotoStore(app.settings, app.db);
   await app.register(multipart, { limits: UPLOAD_LIMITS });
 
-  app.post('/photos', { config: { access: CREW, takesLateReports: true } }, async (request) => {
+  app.post('/photos', { config: { access: CREW } }, async (request) => {
     const { userId, businessId } = request.actor;
     const upload = await readUpload(request);
     const fingerprint = hash('sha256', upload);

@@ -3,7 +3,6 @@ import { HOUR_MS, instantAfter } from '#domain/dates.js';
 import { notFound, Refusal } from '#domain/refusal.js';
 import { storageFault } from '../db/faults.js';
 import { precompile } from '../db/precompile.js';
-import { admitLateReporter } from './late-reporters.js';
 
 export const SESSION_IDLE_MS = 90 * 24 * HOUR_MS;
 const TOUCH_AFTER_MS = HOUR_MS;
@@ -47,7 +46,6 @@ export function membershipIn(memberships, businessId) {
 /**
  * Every route names who may call it in `config.access`: 'public', 'user', or a list of roles.
  * Handlers then find `{userId, tokenHash, businessId, role}` in `request.actor`.
- * With `config.takesLateReports`, a driver who was lately removed gets in too, with `actor.stoppedDrivingAt`.
  */
 export function guardRoutes(app) {
   const countRequest = app.createRateLimit({
@@ -60,35 +58,27 @@ export function guardRoutes(app) {
   app.addHook('onRoute', (route) => {
     const access = route.config?.access;
     if (!access) return;
-    route.onRequest = [admit(route.config), route.onRequest ?? []].flat();
+    route.onRequest = [admit(access), route.onRequest ?? []].flat();
   });
 
-  const admit =
-    ({ access, takesLateReports }) =>
-    async (request) => {
-      if (access !== 'public') {
-        const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-        request.actor = await authenticate(app, token);
-      }
-      if ((await countRequest(request)).isExceeded) {
-        throw new Refusal('too_many_requests', {
-          status: 429,
-          params: { max: app.settings.requestsPerMinute },
-        });
-      }
-      if (!Array.isArray(access)) return;
-      const { userId, memberships } = request.actor;
-      const wanted = request.headers['x-business-id'];
-      if (takesLateReports && wanted && !memberships.some((one) => one.businessId === wanted)) {
-        const lateReporter = await admitLateReporter(app, userId, wanted);
-        if (lateReporter) return void Object.assign(request.actor, lateReporter);
-      }
-      const { businessId, role } = membershipIn(memberships, wanted);
-      Object.assign(request.actor, { businessId, role });
-      if (access.includes(role)) return;
-      const namesSomething = request.method === 'GET' || Object.keys(request.params).length > 0;
-      throw namesSomething ? notFound() : new Refusal('not_your_role', { status: 403 });
-    };
+  const admit = (access) => async (request) => {
+    if (access !== 'public') {
+      const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+      request.actor = await authenticate(app, token);
+    }
+    if ((await countRequest(request)).isExceeded) {
+      throw new Refusal('too_many_requests', {
+        status: 429,
+        params: { max: app.settings.requestsPerMinute },
+      });
+    }
+    if (!Array.isArray(access)) return;
+    const { businessId, role } = membershipIn(request.actor.memberships, request.headers['x-business-id']);
+    Object.assign(request.actor, { businessId, role });
+    if (access.includes(role)) return;
+    const namesSomething = request.method === 'GET' || Object.keys(request.params).length > 0;
+    throw namesSomething ? notFound() : new Refusal('not_your_role', { status: 403 });
+  };
 }
 
 /** Refuses to start with a feature route that forgot to say who may call it. */

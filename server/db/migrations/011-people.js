@@ -48,9 +48,6 @@ export async function up(db) {
     .execute();
   await indexContactPhones(db);
 
-  // When a driver was removed, for the reports that their phone has yet to send.
-  await db.schema.alterTable('memberships').addColumn('stoppedDrivingAt', 'text').execute();
-
   await createIndex(db, 'jobs', 'card', ['cardId'], { where: sql`"cardId" is not null` });
   await createIndex(db, 'payments', 'unfinished', ['cardId'], { where: sql`"step" is not null` });
 }
