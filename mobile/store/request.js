@@ -8,7 +8,7 @@ import { selectSession, signedOut } from './slices/session';
  * @param args a path, or `{url, method, body, params, idempotencyKey, token, businessId}` and any axios option.
  *   A write gets a key by itself; `idempotencyKey: null` sends none.
  */
-export async function request(args, { dispatch, getState, extra: { keyring } }) {
+export async function request(args, { type, dispatch, getState, extra: { keyring } }) {
   const session = selectSession(getState());
   const {
     token = session.token,
@@ -18,6 +18,8 @@ export async function request(args, { dispatch, getState, extra: { keyring } }) 
   const call = { method: 'GET', ...rest };
   if (call.method !== 'GET' && call.idempotencyKey === undefined) call.idempotencyKey = keyring.keyFor(call);
 
+  // Reads start as a screen opens. A turn's wait lets it be painted first, and it couldn't show them sooner.
+  if (type === 'query') await new Promise((resume) => setTimeout(resume));
   const result = await send(call, { token, businessId });
 
   const { error } = result;

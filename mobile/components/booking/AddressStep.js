@@ -1,13 +1,21 @@
+import { memo } from 'react';
 import { LIMITS } from '#domain/schemas/common.js';
-import { useFormat, useSession } from '../../hooks';
+import { useFormat, useLatest, useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { useGetSavedAddressesQuery } from '../../store/endpoints/booking';
 import { Field, Menu, MenuRow, Notice, Section } from '../ui';
 
 export function AddressStep({ flow }) {
   const { t } = useTranslation();
-  const { form, place, unserved, change, next, errorOf } = flow;
+  const { phone } = useFormat();
+  const { form, place, unserved, change, locate, next, errorOf } = flow;
   const error = errorOf('address') ?? unserved;
+  const reuse = useLatest(({ address, instructions, contactPhone }) =>
+    locate(address, {
+      instructions: form.instructions || instructions,
+      contactPhone: form.contactPhone || phone(contactPhone),
+    }),
+  );
   return (
     <>
       <Field
@@ -36,35 +44,24 @@ export function AddressStep({ flow }) {
           }
         />
       )}
-      <SavedAddresses flow={flow} />
+      <SavedAddresses customerId={form.customer.id} onChoose={reuse} />
     </>
   );
 }
 
-function SavedAddresses({ flow: { form, locate } }) {
+const SavedAddresses = memo(function SavedAddresses({ customerId, onChoose }) {
   const { t } = useTranslation();
   const { isStaff } = useSession();
-  const { phone } = useFormat();
-  const { id } = form.customer;
-  const places = useGetSavedAddressesQuery(id, { skip: isStaff && !id }).currentData?.items ?? [];
+  const places =
+    useGetSavedAddressesQuery(customerId, { skip: isStaff && !customerId }).currentData?.items ?? [];
   if (places.length === 0) return null;
   return (
     <Section title={t('booking.address.saved')}>
       <Menu>
-        {places.map(({ address, instructions, contactPhone }) => (
-          <MenuRow
-            key={address}
-            icon="clock"
-            title={address}
-            onPress={() =>
-              locate(address, {
-                instructions: form.instructions || instructions,
-                contactPhone: form.contactPhone || phone(contactPhone),
-              })
-            }
-          />
+        {places.map((place) => (
+          <MenuRow key={place.address} icon="clock" title={place.address} onPress={() => onChoose(place)} />
         ))}
       </Menu>
     </Section>
   );
-}
+});

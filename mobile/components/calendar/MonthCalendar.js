@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormat, useLatest } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
@@ -19,7 +19,15 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
   const drawn = useDeferredValue(month);
   const turning = drawn !== month;
   const press = useLatest((day) => turning || onPressDay(day));
-  const weeks = weeksOf(drawn).filter((week) => !first || week[6] >= first);
+  // Likewise the chosen days come first, and then what the choice rules out.
+  const described = useDeferredValue(describe);
+  const weeks = useMemo(
+    () =>
+      weeksOf(drawn)
+        .filter((week) => !first || week[6] >= first)
+        .map((week) => week.map((day) => ({ day, look: day < first ? null : described(day) }))),
+    [described, drawn, first],
+  );
   const title = format.day(month, 'LLLL yyyy');
 
   return (
@@ -44,8 +52,8 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
       <Weekdays />
       <Stack testID="days" gap={2} aria-busy={turning} style={turning && styles.turning}>
         {weeks.map((week) => (
-          <Row key={week[0]} gap={0}>
-            {week.map((day) =>
+          <Row key={week[0].day} gap={0}>
+            {week.map(({ day, look }) =>
               day < first ? (
                 <View key={day} style={styles.cell} />
               ) : (
@@ -55,7 +63,7 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
                   month={drawn}
                   today={today}
                   {...placeIn(range, day)}
-                  {...describe(day)}
+                  {...look}
                   onPress={onPressDay && press}
                 />
               ),

@@ -125,11 +125,12 @@ export function RentalDates({
 
 /** The nearest pickup that works, leaning early, since a day over the usual length costs more. */
 function workableNear(usual, calendar) {
+  if (!pickupRefusal(usual, calendar)) return usual;
   const nearest = nearestPickups(usual, calendar);
   const early = nearest.findLast(
     ({ pickupDate }) => usual.dropDate < pickupDate && pickupDate <= usual.pickupDate,
   );
-  return pickupRefusal(usual, calendar) ? (early ?? nearest[0] ?? usual) : usual;
+  return early ?? nearest[0] ?? usual;
 }
 
 /** The chosen day, or else the first that can be booked. */
