@@ -1,12 +1,21 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './precompile.js';
 
 // Counts and sums would come back as text. Ours are cents and rows, far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+// A statement with a name is planned once for each connection. Planning a job's queries takes longer than running them.
+class PreparingClient extends pg.Client {
+  query(text, ...rest) {
+    return super.query({ text, name: statementNames.get(text) }, ...rest);
+  }
+}
+
 export function postgresDialect(connectionString, log) {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,

@@ -11,8 +11,10 @@ const byShape = new LRUCache({
   max: 500,
   memoMethod(shape) {
     const [verb, table, ...columns] = shape.split(' ');
-    return precompile((db, slot) =>
-      STATEMENTS[verb](db, table, Object.fromEntries(columns.map((column) => [column, slot(column)]))),
+    return precompile(
+      (db, slot) =>
+        STATEMENTS[verb](db, table, Object.fromEntries(columns.map((column) => [column, slot(column)]))),
+      { keepPlan: false },
     );
   },
 });

@@ -39,7 +39,8 @@ function pageQuery(db, { role, view, compared }, valueOf) {
 
 const plainQueries = new LRUCache({
   max: 500,
-  memoMethod: (shape) => precompile((db, slot) => pageQuery(db, JSON.parse(shape), slot)),
+  memoMethod: (shape) =>
+    precompile((db, slot) => pageQuery(db, JSON.parse(shape), slot), { keepPlan: false }),
 });
 
 /** The ids of one person's records in a business, given their user id or the id of one record. */
