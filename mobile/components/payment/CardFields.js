@@ -38,6 +38,8 @@ export function CardFields({ form }) {
         autoComplete="cc-number"
         placeholder="1234 1234 1234 1234"
         suffix={brand === 'Card' ? undefined : brand}
+        // Any larger, and a small phone hides the last digits.
+        maxFontSizeMultiplier={1.2}
         onChangeText={typeNumber}
       />
       <Row gap="ms" align="flex-start">
