@@ -10,13 +10,16 @@ import { changeIdentity, loadUser } from './profile.js';
 
 const ERASED_NAME = 'Deleted account';
 
-async function erasedColumns(job, isOwn) {
+// About ten kilometres, for a ZIP with no known centre.
+const blurred = ({ lat, lng }) => ({ lat: Number(lat.toFixed(1)), lng: Number(lng.toFixed(1)) });
+
+function erasedColumns(job, isOwn) {
   // The name and phone that staff entered are the business's own record.
   if (!isOwn) return { instructions: '' };
   const contact = { customerName: ERASED_NAME, contactPhone: '', instructions: '' };
   // The books need the address only of a job that was billed.
   if (job.invoiceId) return contact;
-  return { ...contact, address: job.zip, ...(await zipCentre(job.zip)), pinSource: 'zip_centre' };
+  return { ...contact, address: job.zip, ...(zipCentre(job.zip) ?? blurred(job)), pinSource: 'zip_centre' };
 }
 
 /** Erases one customer record's jobs, and gives their rows. */
@@ -30,7 +33,7 @@ async function eraseJobs(work, record) {
       job.selectFrom('invoices').select('id').whereRef('jobId', '=', 'jobs.id').limit(1).as('invoiceId'),
     )
     .execute();
-  for (const job of jobs) await relabelJob(work, job, await erasedColumns(job, id === userId));
+  for (const job of jobs) await relabelJob(work, job, erasedColumns(job, id === userId));
 
   const ofThoseJobs = (query) => query.where('jobId', 'in', theirs.select('id'));
   await ofThoseJobs(db.updateTable('jobEvents').set({ note: null }))

@@ -66,6 +66,16 @@ test('after deletion, no table but the invoices holds anything of the person', a
   assert.deepEqual([card, payments[0].last4], [null, '4444']);
 });
 
+test('an unbilled pin is blurred even where its ZIP has no known centre', async (context) => {
+  const { owner, person, bookOwn, move } = await setUp(context);
+  await owner.post('/zones', { name: 'New estate', zips: ['78700'], feeCents: 0 });
+  const job = await bookOwn({ address: '9 Quillfeather Ln, Austin, TX 78700', lat: 30.2747, lng: -97.7404 });
+  await move(person, job, 'cancelled');
+  await person.delete('/me');
+  const { address, lat, lng } = await owner.get(`/jobs/${job.id}`);
+  assert.deepEqual([address, lat, lng], ['78700', 30.3, -97.7]);
+});
+
 test('a repeat after deletion changes nothing, and names nobody', async (context) => {
   const { server, owner, person, bookOwn, takeTo } = await setUp(context);
   const job = await takeTo(await bookOwn(), 'completed');
