@@ -6,14 +6,15 @@ const WIDE = 2000;
 // A change of time zone can put the days of two bookings out of order.
 const CLOCK_SLACK_DAYS = 2;
 
-/** No job drops before the day it was booked, so none booked after `day` can touch a range that ends on it. */
-const lastBookedBy = (jobs, day) =>
+/** No job drops before the day it was booked, so none from this one on can touch a range that ends on `day`. */
+const firstBookedAfter = (jobs, day) =>
   jobs
     .select('number')
-    .where('bookedDate', '<=', addDays(day, CLOCK_SLACK_DAYS))
-    .orderBy('bookedDate', 'desc')
-    .orderBy('number', 'desc')
-    .limit(1);
+    .where('bookedDate', '>', addDays(day, CLOCK_SLACK_DAYS))
+    .orderBy('bookedDate')
+    .orderBy('number')
+    .limit(1)
+    .executeTakeFirst();
 
 // Joining '' to a date keeps the list off the index of dates, from which it would read and sort the whole range.
 const unindexed = (column) => sql`${sql.ref(column)} || ''`;
@@ -45,5 +46,6 @@ export async function touchingDates(db, businessId, { from, to }) {
     (job) =>
       job.and([...bounds.map((bound) => job('jobs.number', ...bound)), touches(job, unindexed)]);
   if (count < WIDE) return within(['>=', first ?? 0], ['<=', last ?? 0]);
-  return to ? within(['<=', (await lastBookedBy(jobs, to).executeTakeFirst()).number]) : within();
+  const tooLate = to && (await firstBookedAfter(jobs, to));
+  return tooLate ? within(['<', tooLate.number]) : within();
 }

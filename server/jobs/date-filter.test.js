@@ -5,8 +5,9 @@ import { addDays } from '#domain/dates.js';
 import { startServer } from '../testing/harness.js';
 import { createHauler } from '../testing/hauler.js';
 
-test('narrow, wide and open-ended ranges give exactly the jobs that touch them', async (context) => {
-  const server = await startServer(context);
+/** A business with one new job, and too many old ones for a wide range to be read whole. */
+async function withHistory(context, options) {
+  const server = await startServer(context, options);
   const { owner, book, day } = await createHauler(server);
   const { db } = server.app;
   await book();
@@ -23,8 +24,11 @@ test('narrow, wide and open-ended ranges give exactly the jobs that touch them',
       .insertInto('jobs')
       .values(history.slice(start, start + 250))
       .execute();
+  return { owner, book, day, newestFirst: [...history, sample].reverse() };
+}
 
-  const newestFirst = [...history, sample].reverse();
+test('narrow, wide and open-ended ranges give exactly the jobs that touch them', async (context) => {
+  const { owner, day, newestFirst } = await withHistory(context);
   const offsets = [null, -500, -390, -250, -120, -100, 5];
   for (const [from, to] of offsets.flatMap((one) => offsets.map((other) => [one, other]))) {
     if (from && to && from > to) continue;
@@ -38,4 +42,12 @@ test('narrow, wide and open-ended ranges give exactly the jobs that touch them',
       String(query),
     );
   }
+});
+
+test('a wide range keeps a job booked after a change of time zone turned the day back', async (context) => {
+  const { owner, book, day } = await withHistory(context, { now: '2027-03-02T06:30:00.000Z' });
+  await owner.patch('/business', { timezone: 'America/Los_Angeles' });
+  const customer = { name: 'Robin Caller', phone: '512-555-0142' };
+  const job = await book({ by: owner, customer, dropDate: day(0), waiveRules: true });
+  assert.equal((await owner.get(`/jobs?to=${day(0)}`)).items[0].number, job.number);
 });
