@@ -9,6 +9,7 @@ import { notFound } from '#domain/refusal.js';
 import { requireSignInMethod } from './auth/senders.js';
 import { connect } from './db/connect.js';
 import { migrate } from './db/migrate.js';
+import { loadZips } from './geocode/zips.js';
 import { guardRoutes, requireAccessRules } from './platform/access.js';
 import { loadAdapters } from './platform/adapters.js';
 import { createBus } from './platform/bus.js';
@@ -66,6 +67,7 @@ export async function buildApp({ settings, clock = processClock, adapters, logge
       forceESM: true,
     });
   });
+  await loadZips();
   return app;
 }
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { storageFault } from './db/faults.js';
+import { loadZips } from './geocode/zips.js';
 import { readSettings, SetupError } from './settings.js';
 
 const HELP = `Usage: dumpster-hauling [command]
@@ -29,6 +30,13 @@ const settings = () => readSettings(process.env);
 const serve = async (app) => (await import('./serve.js')).serve(app);
 const manifest = () => JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
 
+async function buildServer() {
+  const build = async () => (await import('./app.js')).buildApp({ settings: settings() });
+  // Reading the ZIPs takes as long as loading the server, so the two go side by side.
+  const [app] = await Promise.all([build(), loadZips()]);
+  return app;
+}
+
 async function checkPayments() {
   const provider = await (await import('./platform/adapters.js')).loadProvider(settings());
   if (!provider) throw new SetupError('PAYMENT_MODULE is not set, so there is nothing to check.');
@@ -38,7 +46,7 @@ async function checkPayments() {
 
 // Each takes exactly the arguments that it names, and may give a report to print.
 const COMMANDS = {
-  serve: async () => serve(await (await import('./app.js')).buildApp({ settings: settings() })),
+  serve: async () => serve(await buildServer()),
   demo: async () => serve(await (await import('./demo/demo.js')).buildDemo(process.env)),
   backup: async (target) => (await import('./backup/backup.js')).backUp(settings(), target),
   restore: async (file) => (await import('./backup/restore.js')).restore(settings(), file),

@@ -35,9 +35,8 @@ const presentRental = ({ quote, prices, freeCancelUntil, termsVersion }, t) => (
 });
 
 /** Flags a pin that is far from its ZIP. It may be right, so it is not refused. */
-export async function checkPin(work, job) {
-  const centre = await zipCentre(job.zip);
-  const pinFar = Number(isFarFrom(centre, job));
+export function checkPin(work, job) {
+  const pinFar = Number(isFarFrom(zipCentre(job.zip), job));
   if (pinFar && !job.pinFar) raiseAlert(work, job, 'pin_far');
   if (!pinFar) resolveAlerts(work, job, 'pin_far');
   job.pinFar = pinFar;
@@ -93,7 +92,7 @@ export async function placeJob(work, request, { rental, customer, card, swapOfId
   });
   recordEvent(work, job, 'requested', { fromStatus: null });
   recordWaiver(work, job, rental.waivedRule);
-  await checkPin(work, job);
+  checkPin(work, job);
   if (card) await payByCard(work, job, card, actor.userId);
   await saveJob(work, job);
   if (job.payments.length === 0) await notify(work, job, 'staff', 'requested', { name: job.customerName });

@@ -104,7 +104,7 @@ export async function requestPickup(work, job, { date }) {
 async function moveToZip(work, job, address, hasNewPin) {
   const { zip, zone } = await locate(work, address);
   job.zip = zip;
-  if (!hasNewPin) Object.assign(job, await zipCentre(zip), { pinSource: 'zip_centre' });
+  if (!hasNewPin) Object.assign(job, zipCentre(zip), { pinSource: 'zip_centre' });
   if (zone.id === job.zoneId) return;
   Object.assign(job, {
     zoneId: zone.id,
@@ -120,7 +120,7 @@ export async function correctDetails(work, job, details) {
     await moveToZip(work, job, details.address, hasNewPin);
   if (details.contactPhone)
     await noteContactPhone(work, await findCustomer(work, job.customerId), details.contactPhone);
-  await checkPin(work, job);
+  checkPin(work, job);
   recordEvent(work, job, 'details_changed');
   await notify(work, job, 'driver', 'stop_changed');
 }
