@@ -1,9 +1,8 @@
 // Copying whole databases. Nothing here names a table of the product, so a new one can't be left out.
-import { NoResultError, PostgresAdapter, sql } from 'kysely';
+import { NoResultError, sql } from 'kysely';
+import { isPostgres } from '../db/dialect.js';
 
 const BATCH = 200;
-
-const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** A table's rows, a batch at a time. On PostgreSQL it needs a transaction. */
 export async function* batchesOf(db, table) {

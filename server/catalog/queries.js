@@ -1,3 +1,4 @@
+import { precompile, precompileTogether } from '../db/precompile.js';
 import { FEE_TYPES, SIZES, WASTE_TYPES } from './kinds.js';
 import { ZONES } from './zones.js';
 
@@ -7,36 +8,45 @@ const itemView = (kind, row) => ({ id: row.id, ...kind.view(row), active: Boolea
 const collator = new Intl.Collator('en', { numeric: true });
 const titleOf = (item) => item.label ?? item.name;
 
+const rowsOf = (db, kind, businessId) =>
+  db.selectFrom(kind.table).selectAll().where('businessId', '=', businessId);
+
+const itemsByName = (kind, rows) =>
+  rows.map((row) => itemView(kind, row)).sort((one, other) => collator.compare(titleOf(one), titleOf(other)));
+
 /** A business's items of one kind, by name, with those that are switched off. */
 export async function listItems(scope, kind) {
-  const rows = await scope.db
-    .selectFrom(kind.table)
-    .selectAll()
-    .where('businessId', '=', scope.business.id)
-    .execute();
-  const items = rows
-    .map((row) => itemView(kind, row))
-    .sort((one, other) => collator.compare(titleOf(one), titleOf(other)));
+  const items = itemsByName(kind, await rowsOf(scope.db, kind, scope.business.id).execute());
   return kind.complete?.(scope, items) ?? items;
 }
 
-export async function loadCatalog(scope) {
+const selectCatalog = precompileTogether({
+  sizes: (db, slot) => rowsOf(db, SIZES, slot('id')),
+  wasteTypes: (db, slot) => rowsOf(db, WASTE_TYPES, slot('id')),
+  feeTypes: (db, slot) => rowsOf(db, FEE_TYPES, slot('id')),
+});
+
+export async function loadCatalog({ db, business }) {
+  const { sizes, wasteTypes, feeTypes } = await selectCatalog(db, business);
   return {
-    sizes: await listItems(scope, SIZES),
-    wasteTypes: await listItems(scope, WASTE_TYPES),
-    feeTypes: await listItems(scope, FEE_TYPES),
+    sizes: itemsByName(SIZES, sizes),
+    wasteTypes: itemsByName(WASTE_TYPES, wasteTypes),
+    feeTypes: itemsByName(FEE_TYPES, feeTypes),
   };
 }
 
-/** The active zone that serves a ZIP, without its list of ZIPs, or undefined. */
-export async function zoneForZip({ db, business }, zip) {
-  const row = await db
+const selectZone = precompile((db, slot) =>
+  db
     .selectFrom('zoneZips')
     .innerJoin('zones', 'zones.id', 'zoneZips.zoneId')
     .selectAll('zones')
-    .where('zoneZips.businessId', '=', business.id)
-    .where('zip', '=', zip)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+    .where('zoneZips.businessId', '=', slot('businessId'))
+    .where('zip', '=', slot('zip'))
+    .where('active', '=', 1),
+);
+
+/** The active zone that serves a ZIP, without its list of ZIPs, or undefined. */
+export async function zoneForZip({ db, business }, zip) {
+  const [row] = await selectZone(db, { businessId: business.id, zip });
   return row && itemView(ZONES, row);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '#domain/refusal.js';
 import { searchableText } from '#domain/text.js';
+import { precompile } from '../db/precompile.js';
 import { reindex } from '../search/terms.js';
 
 export const recordsOf = ({ db, business }) =>
@@ -13,7 +14,18 @@ const contactPhonesOf = ({ contactPhones }) => (contactPhones ? contactPhones.sp
 export const customerSearchText = (record) =>
   searchableText(record.name, record.phone, record.email, ...contactPhonesOf(record));
 
-export const findCustomer = (scope, id) => recordsOf(scope).where('id', '=', id).executeTakeFirst();
+/** Gives `(scope, value) => records`. */
+function recordsBy(column) {
+  const select = precompile((db, slot) =>
+    recordsOf({ db, business: { id: slot('businessId') } }).where(column, '=', slot('value')),
+  );
+  return ({ db, business }, value) => select(db, { businessId: business.id, value });
+}
+
+const recordsWithId = recordsBy('id');
+const recordsOfAccount = recordsBy('userId');
+
+export const findCustomer = async (scope, id) => (await recordsWithId(scope, id))[0];
 
 async function insertCustomer(work, { id, userId, name, phone, email }) {
   const person = { name, phone: phone ?? null, email: email ?? null };
@@ -113,6 +125,5 @@ export async function namedCustomerRecord(work, given) {
 /** An exemption belongs to the person, whichever of their records it is on. */
 export async function isTaxExempt(scope, customer) {
   if (!customer?.userId || customer.taxExempt) return Boolean(customer?.taxExempt);
-  const exempt = recordsOf(scope).where('userId', '=', customer.userId).where('taxExempt', '=', 1);
-  return Boolean(await exempt.executeTakeFirst());
+  return (await recordsOfAccount(scope, customer.userId)).some(({ taxExempt }) => taxExempt);
 }

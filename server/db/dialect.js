@@ -3,7 +3,7 @@ import { PostgresAdapter, sql } from 'kysely';
 import { jsonBuildObject as postgresObject } from 'kysely/helpers/postgres';
 import { jsonBuildObject as sqliteObject } from 'kysely/helpers/sqlite';
 
-const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** The JSON text of an object of expressions. */
 export const jsonText = (db, fields) =>

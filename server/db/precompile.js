@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { isPostgres } from './dialect.js';
 
 class Slot {
   constructor(name) {
@@ -27,5 +29,23 @@ export function precompile(build, { keepPlan = true } = {}) {
     const query = byDialect.get(adapter);
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}
+
+/**
+ * The same for several selects, given as `{name: build}`. Gives `(db, values) => {name: rows}`.
+ * PostgreSQL answers them in one round trip. SQLite has none to save.
+ */
+export function precompileTogether(builds) {
+  const named = Object.entries(builds);
+  const apart = named.map(([name, build]) => [name, precompile(build)]);
+  const together = precompile((db, slot) =>
+    db.selectNoFrom(named.map(([name, build]) => jsonArrayFrom(build(db, slot)).as(name))),
+  );
+  return async (db, values) => {
+    if (isPostgres(db)) return (await together(db, values))[0];
+    const lists = {};
+    for (const [name, select] of apart) lists[name] = await select(db, values);
+    return lists;
   };
 }

@@ -7,6 +7,9 @@ const STATEMENTS = {
   update: (db, table, { id, ...slots }) => db.updateTable(table).set(slots).where('id', '=', id),
 };
 
+// The shapes that are met first are the common ones.
+const PLANS_KEPT = 100;
+
 const byShape = new LRUCache({
   max: 500,
   memoMethod(shape) {
@@ -14,7 +17,7 @@ const byShape = new LRUCache({
     return precompile(
       (db, slot) =>
         STATEMENTS[verb](db, table, Object.fromEntries(columns.map((column) => [column, slot(column)]))),
-      { keepPlan: false },
+      { keepPlan: byShape.size < PLANS_KEPT },
     );
   },
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { notFound } from '#domain/refusal.js';
 import { isStaff } from '#domain/roles.js';
-import { precompile } from '../db/precompile.js';
+import { precompile, precompileTogether } from '../db/precompile.js';
 
 export const jobsWithNames = (db) =>
   db
@@ -13,7 +13,7 @@ export const jobsWithNames = (db) =>
 /** The jobs that hold a container. These words match the partial index jobs_holding. */
 export const HOLDING = sql`("state" = 'open' or "stranded" = 1)`;
 
-const selectJob = precompile((db, slot) =>
+const jobRow = (db, slot) =>
   jobsWithNames(db)
     .leftJoin('customers', (join) =>
       join
@@ -25,26 +25,24 @@ const selectJob = precompile((db, slot) =>
     .select(['customers.userId as customerUserId', 'customers.email as customerEmail'])
     .select(['cards.brand as cardBrand', 'cards.last4 as cardLast4'])
     .where('jobs.id', '=', slot('id'))
-    .where('jobs.businessId', '=', slot('businessId')),
-);
+    .where('jobs.businessId', '=', slot('businessId'));
 
-const selectChildren = (table, order) =>
-  precompile((db, slot) => db.selectFrom(table).selectAll().where('jobId', '=', slot('id')).orderBy(order));
+const listOfJob = (table, order) => (db, slot) =>
+  db.selectFrom(table).selectAll(table).where('jobId', '=', slot('id')).orderBy(order);
 
-const selectInvoices = selectChildren('invoices', 'position');
-const selectPayments = selectChildren('payments', 'position');
-const selectFees = selectChildren('fees', 'at');
-const selectAlerts = selectChildren('alerts', 'at');
+const selectJob = precompile(jobRow);
 
-const selectEvents = precompile((db, slot) =>
-  db
-    .selectFrom('jobEvents')
-    .leftJoin('users', 'users.id', 'jobEvents.actorId')
-    .selectAll('jobEvents')
-    .select('users.name as actorName')
-    .where('jobId', '=', slot('id'))
-    .orderBy('position'),
-);
+const selectRecord = precompileTogether({
+  jobs: jobRow,
+  invoices: listOfJob('invoices', 'position'),
+  payments: listOfJob('payments', 'position'),
+  fees: listOfJob('fees', 'at'),
+  alerts: listOfJob('alerts', 'at'),
+  events: (db, slot) =>
+    listOfJob('jobEvents', 'position')(db, slot)
+      .leftJoin('users', 'users.id', 'jobEvents.actorId')
+      .select('users.name as actorName'),
+});
 
 const selectLinked = (column) =>
   precompile((db, slot) =>
@@ -67,18 +65,13 @@ export async function loadJobRow({ db, business }, id) {
 }
 
 /** A job with all that belongs to it, or undefined. */
-export async function loadJobRecord(scope, id) {
-  const { db } = scope;
-  const job = await loadJobRow(scope, id);
-  if (!job) return undefined;
+export async function loadJobRecord({ db, business }, id) {
+  const { jobs, ...lists } = await selectRecord(db, { id, businessId: business.id });
+  if (jobs.length === 0) return undefined;
+  const job = Object.assign(jobs[0], lists);
   job.prices = JSON.parse(job.prices);
   job.discounts = JSON.parse(job.discounts);
   job.terms = JSON.parse(job.terms);
-  job.invoices = await selectInvoices(db, job);
-  job.payments = await selectPayments(db, job);
-  job.fees = await selectFees(db, job);
-  job.alerts = await selectAlerts(db, job);
-  job.events = await selectEvents(db, job);
   job.swapOf = job.swapOfId && (await selectReplaced(db, { id: job.swapOfId }))[0];
   job.swap = job.swapDate && (await selectReplacement(db, job))[0];
   return job;

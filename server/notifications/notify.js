@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { STAFF } from '#domain/roles.js';
 import { precompile } from '../db/precompile.js';
-import { insertRow } from '../db/rows.js';
 import { queueMail, queuePush } from './delivery.js';
 import { MAILED_KINDS, toggleOf } from './kinds.js';
 
@@ -38,10 +37,21 @@ const RECIPIENTS = {
 const inboxOf = (query, valueOf) =>
   query.where('userId', '=', valueOf('userId')).where('businessId', '=', valueOf('businessId'));
 
-const selectNewest = precompile((db, slot) =>
+const newestPosition = (db, slot) =>
   inboxOf(db.selectFrom('notifications').select('position'), slot)
     .orderBy('position', 'desc')
-    .limit(sql.lit(1)),
+    .limit(sql.lit(1));
+
+const NOTICE_COLUMNS = ['id', 'businessId', 'userId', 'audience', 'jobId', 'kind', 'params', 'at', 'readAt'];
+
+const appendNotice = precompile((db, slot) =>
+  db
+    .insertInto('notifications')
+    .values({
+      ...Object.fromEntries(NOTICE_COLUMNS.map((column) => [column, slot(column)])),
+      position: sql`1 + coalesce(${newestPosition(db, slot)}, 0)`,
+    })
+    .returning('position'),
 );
 
 /** An owner who drives is both staff and driver, and needs telling only once. */
@@ -55,9 +65,7 @@ function isRepeat({ db }, ...news) {
 
 async function addToInbox({ db, business, now }, fields) {
   const notice = { ...fields, businessId: business.id, at: now };
-  const [newest] = await selectNewest(db, notice);
-  const position = (newest?.position ?? 0) + 1;
-  await insertRow(db, 'notifications', { ...notice, position });
+  const [{ position }] = await appendNotice(db, notice);
   if (position % TRIM_EVERY === 0) {
     await inboxOf(db.deleteFrom('notifications'), (name) => notice[name])
       .where('position', '<=', position - KEPT_FOR_EACH)

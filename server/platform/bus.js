@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { precompile } from '../db/precompile.js';
 
 const CHANNEL = 'dumpster_hauling';
 const RECONNECT_MS = 1000;
@@ -14,6 +15,10 @@ function localBus() {
     close: async () => {},
   });
 }
+
+const publish = precompile((db, slot) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, unnest(${slot('payloads')}::text[]))`.as('sent')),
+);
 
 async function postgresBus(connectionString, log) {
   const bus = new EventEmitter();
@@ -48,10 +53,7 @@ async function postgresBus(connectionString, log) {
   return Object.assign(bus, {
     async beforeCommit(transaction, events) {
       const payloads = events.map((event) => JSON.stringify(event));
-      if (payloads.length === 0) return;
-      await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
-        transaction,
-      );
+      if (payloads.length > 0) await publish(transaction, { payloads });
     },
     afterCommit: () => {},
     async close() {
