@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { sumOf } from '#domain/money.js';
 import { notFound } from '#domain/refusal.js';
-import { planSearch } from '../search/terms.js';
+import { hasWords, planSearch } from '../search/terms.js';
 import { findCustomer, recordsOf } from './records.js';
 
 export const isEnteredByStaff = (record) => record.id !== record.userId;
@@ -69,7 +69,7 @@ function personView(records, unsettled) {
 /** People in order of name. The cursor is the id of the last record shown. */
 export async function listPeople(scope, { q, limit, cursor }) {
   const { db, business } = scope;
-  const { matches, narrow, hasRareWord } = await planSearch(db, 'customers', business.id, q);
+  const { narrow, hasRareWord } = await planSearch(db, 'customers', business.id, q);
   // Joining '' to the business keeps SQLite on the index of accounts, off the long one of names.
   const earlierMatchOfSamePerson = db
     .selectFrom('customers as twin')
@@ -77,7 +77,7 @@ export async function listPeople(scope, { q, limit, cursor }) {
     .where(sql`"twin"."businessId" || ''`, '=', business.id)
     .whereRef('twin.userId', '=', 'customers.userId')
     .where(sql`("twin"."searchText", "twin"."id") < ("customers"."searchText", "customers"."id")`)
-    .where(matches('twin'));
+    .where(hasWords('twin', q));
   const last = cursor && (await findCustomer(scope, cursor));
   if (cursor && !last) throw notFound();
 

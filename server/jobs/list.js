@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { POUNDS_PER_TON } from '#domain/weight.js';
 import { jsonText } from '../db/dialect.js';
 import { precompile } from '../db/precompile.js';
-import { planSearch } from '../search/terms.js';
+import { hasWords, planSearch } from '../search/terms.js';
 import { touchingDates } from './date-filter.js';
 import { VIEW_FILTERS } from './filters.js';
 import { finishSummary, summaryColumns } from './present.js';
@@ -52,13 +52,15 @@ export async function customerRecordIds(db, businessId, { userId, customerId }) 
 }
 
 /** The filters that first need a look-up of their own. */
-async function lookUpConditions(db, { role, userId, businessId }, { q, from, to, customerId }) {
+async function lookUpConditions(db, { role, userId, businessId }, { q, state, from, to, customerId }) {
   const conditions = [];
   if (role === 'customer' || customerId) {
     const ids = await customerRecordIds(db, businessId, role === 'customer' ? { userId } : { customerId });
     conditions.push((job) => (ids.length > 0 ? job('jobs.customerId', 'in', ids) : job.lit(false)));
   }
-  if (q) conditions.push((await planSearch(db, 'jobs', businessId, q)).narrow);
+  // Open jobs are few, and the index of words is mostly history.
+  if (q && state === 'open') conditions.push(hasWords('jobs', q));
+  else if (q) conditions.push((await planSearch(db, 'jobs', businessId, q)).narrow);
   if (from || to) conditions.push(await touchingDates(db, businessId, { from, to }));
   return conditions;
 }

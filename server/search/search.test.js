@@ -22,6 +22,10 @@ test('the index follows every change to a name, phone or address', async (t) => 
   for (const [q, counts] of Object.entries(expected)) {
     assert.deepEqual([await count('jobs', q), await count('customers', q)], counts, q);
   }
+  for (const [state, job] of Object.entries({ open, cancelled: closed })) {
+    const found = async (q) => (await owner.get(`/jobs?state=${state}&q=${q}`)).items.map(({ id }) => id);
+    assert.deepEqual([await found('nandu+zo'), await found('nandu+oe')], [[job.id], []], state);
+  }
   const readAll = (table) => server.app.db.selectFrom(table).selectAll().execute();
   for (const table of ['jobs', 'customers']) {
     const indexed = (await readAll(table)).map((row) => termRows(table, row));

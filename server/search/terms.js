@@ -8,6 +8,9 @@ const INDEXES = {
   customers: { terms: 'customerTerms', key: 'id', common: 200 },
 };
 
+// Words that are each common, like a first name and a surname, can still be rare together.
+const SEVERAL_WORDS_FACTOR = 4;
+
 const MAX_WORDS = 8;
 const AFTER_EVERY_LETTER = '\u{10ffff}';
 
@@ -36,10 +39,17 @@ export async function reindex(db, table, row, before) {
   if (rows.length > 0) await db.insertInto(terms).values(rows).execute();
 }
 
-/** Gives `matches(alias)`, the condition for rows with every word, and `narrow`, the same by way of the index. */
+const wordsOf = (query) => searchWords(query).slice(0, MAX_WORDS);
+
+/** The condition for rows with every word of a query. */
+export const hasWords = (table, query) => (row) =>
+  row.and(wordsOf(query).map((word) => row(`${table}.searchText`, 'like', `% ${word}%`)));
+
+/** Gives `narrow`, the same condition by way of the index. */
 export async function planSearch(db, table, businessId, query) {
   const { terms, key, common } = INDEXES[table];
-  const words = searchWords(query).slice(0, MAX_WORDS);
+  const words = wordsOf(query);
+  const most = words.length > 1 ? common * SEVERAL_WORDS_FACTOR : common;
   const rare = [];
   for (const word of words) {
     const keys = db
@@ -48,11 +58,9 @@ export async function planSearch(db, table, businessId, query) {
       .where(`${terms}.businessId`, '=', businessId)
       .where('term', '>=', word)
       .where('term', '<', word + AFTER_EVERY_LETTER);
-    if (!(await keys.limit(1).offset(common).executeTakeFirst())) rare.push(keys);
+    if (!(await keys.limit(1).offset(most).executeTakeFirst())) rare.push(keys);
   }
-  const matches = (alias) => (row) =>
-    row.and(words.map((word) => row(`${alias}.searchText`, 'like', `% ${word}%`)));
   const narrow = (row) =>
-    row.and([...rare.map((keys) => row(`${table}.${key}`, 'in', keys)), matches(table)(row)]);
-  return { matches, narrow, hasRareWord: rare.length > 0 };
+    row.and([...rare.map((keys) => row(`${table}.${key}`, 'in', keys)), hasWords(table, query)(row)]);
+  return { narrow, hasRareWord: rare.length > 0 };
 }
