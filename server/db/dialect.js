@@ -14,3 +14,7 @@ export const bytewiseText = (db) => (isPostgres(db) ? sql`text collate "C"` : 't
 
 /** Keeps a table that is nothing but its key from being stored twice. */
 export const keyOnly = (db) => (table) => (isPostgres(db) ? table : table.modifyEnd(sql`without rowid`));
+
+/** `column in (select)`, with the select run once and first. PostgreSQL might else run it again for each row. */
+export const isAmong = (db, column, select) =>
+  isPostgres(db) ? sql`${sql.ref(column)} = any(array${select})` : sql`${sql.ref(column)} in ${select}`;

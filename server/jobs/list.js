@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { POUNDS_PER_TON } from '#domain/weight.js';
-import { jsonText } from '../db/dialect.js';
+import { isAmong, jsonText } from '../db/dialect.js';
 import { precompile } from '../db/precompile.js';
 import { hasWords, planSearch } from '../search/terms.js';
 import { touchingDates } from './date-filter.js';
@@ -28,10 +28,13 @@ const summaryJson = (db, role) =>
     tons: sql`"jobs"."pounds" / ${sql.raw(POUNDS_PER_TON.toFixed(1))}`,
   });
 
-function pageQuery(db, { role, view, compared }, valueOf) {
-  let query = jobsWithNames(db)
+const summaries = (db, role) =>
+  jobsWithNames(db)
     .clearSelect()
     .select(['jobs.number', summaryJson(db, role).as('json')]);
+
+function pageOf(jobs, { view, compared }, valueOf) {
+  let query = jobs;
   for (const name of compared) query = query.where(...COMPARISONS[name], valueOf(name));
   if (view) query = query.where((job) => VIEW_FILTERS[view](job, valueOf('today')));
   return query.orderBy('jobs.number', 'desc').limit(valueOf('limit'));
@@ -39,9 +42,24 @@ function pageQuery(db, { role, view, compared }, valueOf) {
 
 const plainQueries = new LRUCache({
   max: 500,
-  memoMethod: (shape) =>
-    precompile((db, slot) => pageQuery(db, JSON.parse(shape), slot), { keepPlan: false }),
+  memoMethod(text) {
+    const shape = JSON.parse(text);
+    return precompile((db, slot) => pageOf(summaries(db, shape.role), shape, slot), { keepPlan: false });
+  },
 });
+
+/** The page is picked first, since its matches may need sorting, and JSON would be written for them all. */
+function selectNarrowed(db, shape, values, conditions) {
+  const matching = db
+    .selectFrom('jobs')
+    .select('jobs.id')
+    .where((job) => job.and(conditions.map((condition) => condition(job))));
+  const ids = pageOf(matching, shape, (name) => values[name]);
+  return summaries(db, shape.role)
+    .where(isAmong(db, 'jobs.id', ids))
+    .orderBy('jobs.number', 'desc')
+    .execute();
+}
 
 /** The ids of one person's records in a business, given their user id or the id of one record. */
 export async function customerRecordIds(db, businessId, { userId, customerId }) {
@@ -80,12 +98,7 @@ export async function jobsPageJson({ db, actor, today }, { view, limit, ...filte
   const conditions = await lookUpConditions(db, actor, filters);
   const rows = await (conditions.length === 0
     ? plainQueries.memo(JSON.stringify(shape))(db, values)
-    : conditions
-        .reduce(
-          (query, condition) => query.where(condition),
-          pageQuery(db, shape, (name) => values[name]),
-        )
-        .execute());
+    : selectNarrowed(db, shape, values, conditions));
 
   const page = rows.slice(0, limit);
   const items = page.map(({ json }) =>

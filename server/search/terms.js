@@ -1,6 +1,8 @@
 // Jobs and customers are searched by the starts of the words in their searchText. Each word is also a row in
 // an index table, so that a rare word is found without reading through history.
+import { sql } from 'kysely';
 import { searchWords } from '#domain/text.js';
+import { isAmong } from '../db/dialect.js';
 
 // A word with more than `common` matches fills a page sooner from the list's own order.
 const INDEXES = {
@@ -8,9 +10,7 @@ const INDEXES = {
   customers: { terms: 'customerTerms', key: 'id', common: 200 },
 };
 
-// Words that are each common, like a first name and a surname, can still be rare together.
-const SEVERAL_WORDS_FACTOR = 4;
-
+const FAIRLY_COMMON_FACTOR = 5;
 const MAX_WORDS = 8;
 const AFTER_EVERY_LETTER = '\u{10ffff}';
 
@@ -42,25 +42,42 @@ export async function reindex(db, table, row, before) {
 const wordsOf = (query) => searchWords(query).slice(0, MAX_WORDS);
 
 /** The condition for rows with every word of a query. */
-export const hasWords = (table, query) => (row) =>
-  row.and(wordsOf(query).map((word) => row(`${table}.searchText`, 'like', `% ${word}%`)));
+export const hasWords = (table, query) => (row) => {
+  const hasAll = row.and(wordsOf(query).map((word) => row(`${table}.searchText`, 'like', `% ${word}%`)));
+  // Without the `case`, PostgreSQL takes a word that its statistics missed for a rare one, and reads every row.
+  return sql`case when ${hasAll} then true else false end`;
+};
 
-/** Gives `narrow`, the same condition by way of the index. */
-export async function planSearch(db, table, businessId, query) {
+/** For each word that narrows the search enough to be worth it, the select of its keys in the index. */
+async function keysOfRareWords(db, table, businessId, words) {
   const { terms, key, common } = INDEXES[table];
-  const words = wordsOf(query);
-  const most = words.length > 1 ? common * SEVERAL_WORDS_FACTOR : common;
-  const rare = [];
-  for (const word of words) {
-    const keys = db
+  const keysOf = (word) =>
+    db
       .selectFrom(terms)
       .select(`${terms}.${key}`)
       .where(`${terms}.businessId`, '=', businessId)
       .where('term', '>=', word)
       .where('term', '<', word + AFTER_EVERY_LETTER);
-    if (!(await keys.limit(1).offset(most).executeTakeFirst())) rare.push(keys);
+  async function withAtMost(count) {
+    const few = [];
+    for (const keys of words.map(keysOf))
+      if (!(await keys.limit(1).offset(count).executeTakeFirst())) few.push(keys);
+    return few;
   }
-  const narrow = (row) =>
-    row.and([...rare.map((keys) => row(`${table}.${key}`, 'in', keys)), hasWords(table, query)(row)]);
-  return { narrow, hasRareWord: rare.length > 0 };
+
+  const rare = await withAtMost(common);
+  if (rare.length > 0 || words.length < 2) return rare;
+  // Words that are each fairly common, like a first name and a surname, can still be rare together.
+  const together = await withAtMost(common * FAIRLY_COMMON_FACTOR);
+  return together.length > 1 ? together : [];
+}
+
+/** Gives `narrow`, the condition of `hasWords` by way of the index. */
+export async function planSearch(db, table, businessId, query) {
+  const matches = hasWords(table, query);
+  const rare = await keysOfRareWords(db, table, businessId, wordsOf(query));
+  if (rare.length === 0) return { narrow: matches, hasRareWord: false };
+  const inEach = rare.reduce((all, keys) => all.intersect(keys));
+  const isIndexed = isAmong(db, `${table}.${INDEXES[table].key}`, inEach);
+  return { narrow: (row) => row.and([isIndexed, matches(row)]), hasRareWord: true };
 }
