@@ -20,6 +20,12 @@ test('a ZIP that the Census leaves out has the centre and town that GeoNames giv
   );
 });
 
+test('the ZIPs that the GeoNames package drops or misnames have their town and a centre', () => {
+  const zips = ['84048', '96860', '96863'];
+  assert.deepEqual(zips.map(zipTown), ['Lehi, UT', 'Jbphh, HI', 'Mcbh Kaneohe Bay, HI']);
+  assert.ok(zips.every(zipCentre));
+});
+
 test('a ZIP in neither table has no centre and no town', () => {
   assert.deepEqual([zipCentre('00001'), zipTown('00001')], [null, null]);
 });
