@@ -58,7 +58,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['mobile/**/*.test.js', 'mobile/{testing,bundling}/**'],
+    files: ['mobile/**/*.test.js', 'mobile/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
     rules: { 'import/no-restricted-paths': 'off' },
   },

@@ -112,7 +112,7 @@ test.describe('with a Google Maps key', () => {
     const blocked = [];
     // With that code withheld, the page has no reason to ask another host, and it is not allowed to.
     await page.context().route(
-      (url) => url.origin !== server.url || url.pathname.includes('/GoogleMap-'),
+      (url) => url.origin !== server.url || url.pathname.includes('/GoogleMap'),
       (route) => {
         blocked.push(route.request().url());
         return route.abort();

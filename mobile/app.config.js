@@ -21,6 +21,7 @@ module.exports = {
   name: APP_NAME,
   slug: 'dumpster-hauling',
   version,
+  platforms: ['ios', 'android'],
   scheme: 'dumpsterhauling',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -56,7 +57,6 @@ module.exports = {
       },
     ],
   },
-  web: { output: 'single' },
   plugins: [
     ['expo-camera', { ...cameraOnly, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     [
@@ -80,7 +80,6 @@ module.exports = {
       { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
     ],
   ],
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   // A built Android app crashes on a Google map with no key, so the app has to know whether it got one.
   extra: { serverUrl: SERVER_URL, hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };

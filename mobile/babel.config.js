@@ -1,10 +1,5 @@
-const { PLUGINS, fingerprint } = require('./bundling/plugins');
-
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  plugins: [
-    ...PLUGINS.map((plugin) => [plugin, { fingerprint }]),
-    // Jest can't run import() without experimental flags.
-    ...(api.env('test') ? ['dynamic-import-node'] : []),
-  ],
+  // Jest can't run import() without experimental flags.
+  plugins: api.env('test') ? ['dynamic-import-node'] : [],
 });

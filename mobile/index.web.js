@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import { keepForOffline, loadSharedCodeLazily } from './services/webApp';
 
-loadSharedCodeLazily();
 registerRootComponent(App);
-keepForOffline();
+
+// Stores the whole app for use with no connection. Browsers offer this only over HTTPS and on localhost.
+window.addEventListener('load', () =>
+  navigator.serviceWorker?.register('/app/service-worker.js').catch(console.warn),
+);

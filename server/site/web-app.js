@@ -4,7 +4,8 @@ import staticFiles from '@fastify/static';
 import { notFound } from '#domain/refusal.js';
 
 const WEB_ROOT = path.join(import.meta.dirname, '../../web');
-const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
+// Every name in here holds a hash of the file.
+const ASSETS = path.join(WEB_ROOT, 'assets');
 const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com', 'https://*.google.com'];
 
 export async function serveWebApp(app) {
@@ -36,7 +37,7 @@ async function serveFilesAndScreens(app) {
     setHeaders: (response, file) =>
       response.setHeader(
         'cache-control',
-        HASHED_NAME.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
+        path.dirname(file) === ASSETS ? 'max-age=31536000, immutable' : 'no-cache',
       ),
   });
   // Any address that isn't a file is one of the app's screens.

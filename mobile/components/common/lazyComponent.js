@@ -1,4 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import { Fragment, useEffect, useState } from 'react';
+import { useOnline } from '../../hooks';
 import { SkeletonCards } from '../ui';
 import { ErrorState } from './States';
 
@@ -19,7 +21,7 @@ export function lazyComponent(load, Frame = Fragment) {
       preload().then(
         () => setState('ready'),
         (error) => {
-          console.error(error);
+          console.warn(error);
           setState('failed');
         },
       );
@@ -28,9 +30,15 @@ export function lazyComponent(load, Frame = Fragment) {
     if (Loaded) return <Loaded {...props} />;
     return (
       <Frame>
-        {state === 'failed' ? <ErrorState onRetry={() => setState('loading')} /> : <SkeletonCards />}
+        {state === 'failed' ? <NotLoaded onRetry={() => setState('loading')} /> : <SkeletonCards />}
       </Frame>
     );
   }
   return Object.assign(Lazy, { preload });
+}
+
+/** A new release renames the code's files, and some browsers never fetch a failed one again. A reload mends both. */
+function NotLoaded({ onRetry }) {
+  if (useOnline()) return <ErrorState onRetry={() => reloadAppAsync()} />;
+  return <ErrorState error={{ code: 'offline' }} onRetry={onRetry} />;
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Screen } from '../../components/common';
+import { QrCode } from '../../components/setup/QrCode';
 import { Button, Card, Row, Stack, Text } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useShare } from '../../hooks/useShare';
@@ -24,8 +24,7 @@ export default function ShareCodeScreen() {
     <Screen title={t('setup.share.title')} subtitle={name} footer={footer}>
       <Card style={styles.card}>
         <View accessible role="img" aria-label={t('setup.share.qr')} style={styles.qr}>
-          {/* Black on white in both themes, with a margin, as scanners expect. */}
-          <QRCode value={link} size={200} quietZone={24} />
+          <QrCode text={link} size={220} />
         </View>
         <Stack gap={0} align="center">
           <Text variant="label" color="quiet">

@@ -11,9 +11,9 @@
     <meta name="mobile-web-app-capable" content="yes" />
     <meta name="apple-mobile-web-app-status-bar-style" content="black-translucent" />
     <title>Dumpster Hauling</title>
-    <link rel="manifest" href="/app/manifest.webmanifest" />
-    <link rel="icon" href="/app/favicon.png" />
-    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,
@@ -40,5 +40,6 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script type="module" src="./index.web.js"></script>
   </body>
 </html>
