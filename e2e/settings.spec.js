@@ -96,7 +96,7 @@ test('an email too long for its line wraps between its parts, and copies as it i
   const email = 'mariadelosangeles@fernandezvillanueva.example.com';
   const page = await openApp(await server.signIn(email, 'María Fernández'), 'settings');
   await page.setViewportSize({ width: 360, height: 640 });
-  const shown = page.getByText(email);
+  const shown = page.getByRole('button', { name: /^Email address/ }).getByText(email);
   const parts = await shown.evaluate((element) =>
     [...element.childNodes]
       .filter(({ nodeType }) => nodeType === Node.TEXT_NODE)
