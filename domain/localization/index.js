@@ -13,7 +13,8 @@ export const sharedStrings = { en, es };
 
 const DATE_STYLES = {
   en: { locale: enUS, day: 'EEEE, MMMM d', shortDay: 'EEE, MMM d', date: 'MMM d, yyyy' },
-  es: { locale: spanishDates, day: "EEEE d 'de' MMMM", shortDay: 'EEE, d MMM', date: 'd MMM yyyy' },
+  // "mar" is both Tuesday and March, so a month stays on its number's line.
+  es: { locale: spanishDates, day: "EEEE d 'de' MMMM", shortDay: 'EEE, d\u00a0MMM', date: 'd MMM yyyy' },
 };
 
 export const dateLocale = (language) => DATE_STYLES[language].locale;

@@ -2,9 +2,9 @@ export default {
   not_found: 'No lo encontramos. Puede que se haya eliminado o que no tengas acceso.',
   pickup_before_drop: 'La recogida no puede ser antes de la entrega.',
   date_past: 'Ese día ya pasó. Elige el {{date, day}} o después.',
-  lead_time: 'Necesitamos {{hours}} horas de aviso. La primera entrega posible es el {{date, day}}.',
+  lead_time: 'Necesitamos {{hours}} horas de anticipación. La primera entrega posible es el {{date, day}}.',
   booking_window:
-    'Aceptamos reservas con hasta {{days}} días de anticipación. La última entrega es el {{date, day}}.',
+    'Aceptamos reservas con hasta {{days}} días de anticipación. La última entrega posible es el {{date, day}}.',
   rental_too_long:
     'Una renta puede durar como máximo {{days}} días. Elige la recogida para el {{date, day}} o antes.',
   day_closed: 'Los camiones no salen el {{date, day}}. Elige otro día.',

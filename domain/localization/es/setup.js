@@ -1,5 +1,5 @@
 export default {
-  zip_short: 'Un código postal tiene cinco dígitos y {{typed}} es corto. ¿Quisiste decir {{zip}}?',
+  zip_short: 'Un código postal tiene cinco dígitos y {{typed}} tiene menos. ¿Quisiste decir {{zip}}?',
   zip_unreadable:
     '“{{typed}}” no es un código postal. Escribe códigos de cinco dígitos o rangos como 78701-78705, separados por comas, espacios o líneas.',
   zip_range_backwards: 'El rango {{typed}} está al revés. Pon primero el código más bajo.',

@@ -40,11 +40,11 @@ export default {
     date_change: 'Fechas cambiadas a {{from, shortDay}} – {{to, shortDay}}',
     zone_change: 'Dirección cambiada a {{zone}}',
     overage:
-      'Peso extra: {{pounds, tons}} toneladas pesadas, {{included, tons}} incluidas, {{rate, money}} por tonelada',
+      'Peso extra: pesó {{pounds, tons}} toneladas y la renta incluye {{included, tons}}; {{rate, money}} por tonelada',
     weight_change: 'Peso corregido a {{pounds, tons}} toneladas',
     late_days_one: '{{count}} día de retraso a {{rate, money}}',
     late_days_other: '{{count}} días de retraso a {{rate, money}}',
-    late_days_waived: 'Días de retraso perdonados',
+    late_days_waived: 'Días de retraso sin cargo',
     fee: '{{label}}',
     refund: 'Reembolso: {{reason}}',
     late_cancel: 'Cancelado, menos el cargo por cancelación tardía de {{fee, money}}',
