@@ -6,6 +6,7 @@ import { Card, FieldError, Icon, IconTile, Notice, Pill, Row, Stack, Text } from
 import { DumpsterDrawing, yardsOf } from './DumpsterDrawing';
 
 const YARDS_PER_PICKUP_LOAD = 2.5;
+const LETTERS_BESIDE_DRAWING = 9;
 
 export function SizeStep({ flow }) {
   const { t } = useTranslation();
@@ -37,6 +38,9 @@ const SizeCard = memo(function SizeCard({ size, selected, onChoose }) {
     tons: t('booking.tons', { count: size.includedTons }),
   });
   const free = t('booking.size.free', { count: size.free, date: size.firstFreeDate });
+  const isBrief = size.label.length <= LETTERS_BESIDE_DRAWING;
+  const name = <Text variant={isBrief ? 'title' : 'heading'}>{size.label}</Text>;
+  const nameGoesAbove = Boolean(yards) && !isBrief;
 
   return (
     <Card
@@ -46,9 +50,10 @@ const SizeCard = memo(function SizeCard({ size, selected, onChoose }) {
       selected={selected}
       onPress={() => onChoose(size)}
     >
+      {nameGoesAbove && name}
       <Row gap="ms">
         <Stack flex gap={0}>
-          <Text variant="title">{size.label}</Text>
+          {!nameGoesAbove && name}
           {yards && (
             <Text variant="small" color="quiet">
               {t('booking.size.loads', { count: Math.max(1, Math.round(yards / YARDS_PER_PICKUP_LOAD)) })}

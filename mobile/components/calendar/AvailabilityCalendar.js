@@ -20,8 +20,8 @@ export function AvailabilityCalendar({ sizeId, ...rest }) {
     const free = query.currentData?.[day];
     if (free === undefined) return {};
     const count = Math.abs(free);
-    const note = free < 0 ? t('calendar.short', { count }) : t('calendar.free', { count });
-    return { blocked: free < 1, note, spoken: note };
+    const spoken = t(free < 0 ? 'calendar.short' : 'calendar.free', { count });
+    return { blocked: free < 1, note: free < 0 ? spoken : t('calendar.freeInBrief', { count }), spoken };
   }
 
   return (

@@ -31,7 +31,7 @@ export const JobCard = memo(function JobCard({ job, today, collecting, onAction 
       <Touchable haptic="select" onPress={() => onAction('open', job)}>
         <Stack gap={6}>
           <Row justify="space-between">
-            <Text variant="caption" color="quiet" numberOfLines={1}>
+            <Text variant="caption" color="quiet" numberOfLines={2}>
               {`#${job.number} · ${job.sizeLabel} · ${job.wasteTypeName}`}
             </Text>
             <StatusPill status={job.status} />
@@ -86,7 +86,7 @@ function Fact({ icon, text, color }) {
   return (
     <Row>
       <Icon name={icon} size={15} color={color ?? 'quiet'} />
-      <Text variant={color ? 'label' : 'small'} color={color ?? 'quiet'} numberOfLines={color ? 2 : 1}>
+      <Text variant={color ? 'label' : 'small'} color={color ?? 'quiet'} numberOfLines={2}>
         {text}
       </Text>
     </Row>

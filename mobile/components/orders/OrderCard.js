@@ -29,7 +29,7 @@ export const OrderCard = memo(function OrderCard({ job, onOpen, onBookAgain }) {
       <Touchable haptic="select" onPress={() => onOpen(job)}>
         <Stack gap={6}>
           <Row justify="space-between">
-            <Text variant="caption" color="quiet" numberOfLines={1}>
+            <Text variant="caption" color="quiet" numberOfLines={2}>
               {`#${job.number} · ${job.sizeLabel} · ${job.wasteTypeName}`}
             </Text>
             <StatusPill status={job.status} />
@@ -40,7 +40,11 @@ export const OrderCard = memo(function OrderCard({ job, onOpen, onBookAgain }) {
           {open && <Line icon="map-pin" text={job.address} />}
           <Row justify="space-between">
             <Line icon="calendar" text={format.dayRange(job.dropDate, job.pickupDate)} />
-            {job.totalCents > 0 && <Text variant="label">{format.money(job.totalCents)}</Text>}
+            {job.totalCents > 0 && (
+              <Text variant="label" style={WHOLE}>
+                {format.money(job.totalCents)}
+              </Text>
+            )}
           </Row>
           {open && <Progress status={job.status} />}
         </Stack>
@@ -62,11 +66,12 @@ function Line({ icon, text }) {
   return (
     <Row style={SHRINKS}>
       <Icon name={icon} size={15} color="quiet" />
-      <Text variant="small" color="quiet" numberOfLines={1}>
+      <Text variant="small" color="quiet" numberOfLines={2}>
         {text}
       </Text>
     </Row>
   );
 }
 
+const WHOLE = { flexShrink: 0 };
 const SHRINKS = { flexShrink: 1 };

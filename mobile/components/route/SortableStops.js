@@ -65,6 +65,6 @@ export function SortableStops({ stops, onChange, children }) {
 
 const ABOVE = { paddingBottom: space.ms };
 const APART = { marginBottom: space.sm };
-const WORDS = { padding: space.ms, paddingRight: space.xs, justifyContent: 'center' };
+const WORDS = { padding: space.ms, paddingRight: space.sm, justifyContent: 'center' };
 const BUTTONS = { paddingVertical: space.sm, justifyContent: 'center' };
 const HANDLE = { width: size.control, alignItems: 'center', justifyContent: 'center' };

@@ -66,7 +66,7 @@ export function StopLoad({ job }) {
     <Card>
       {rows.map(
         ([name, value]) =>
-          Boolean(value) && <ValueRow key={name} label={t(`driver.fact.${name}`)} value={value} />,
+          Boolean(value) && <ValueRow key={name} wrap label={t(`driver.fact.${name}`)} value={value} />,
       )}
     </Card>
   );

@@ -20,7 +20,7 @@ export function Chip({ label, icon, selected, style, ...rest }) {
       {...rest}
     >
       {shownIcon && <Icon name={shownIcon} size={16} color={ink} />}
-      <Text variant="label" color={ink} numberOfLines={2}>
+      <Text variant="label" color={ink}>
         {label}
       </Text>
     </Touchable>
@@ -75,7 +75,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     minWidth: size.target,
     maxWidth: '100%',
     paddingHorizontal: 14,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: colors.border,

@@ -21,26 +21,29 @@ export function Menu({ children, style }) {
   );
 }
 
-/** A tinted icon, a title and subtitle, then `value` or `right`. With `onPress` it is a button with a chevron. */
+/** A tinted icon, a title with any `value`, a subtitle, then `right`. With `onPress` it is a button with a chevron. */
 export function MenuRow({ icon, tone, title, subtitle, value, right, onPress, style, ...rest }) {
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
+  const name = <Text variant="strong">{title}</Text>;
   return (
     <Frame style={[styles.row, style]} {...(onPress && { onPress, haptic: 'select' })} {...rest}>
       {icon && <IconTile name={icon} tone={tone} />}
       <Stack flex gap={1}>
-        <Text variant="strong">{title}</Text>
+        {value === undefined ? (
+          name
+        ) : (
+          <Row wrap gap={0} justify="space-between" style={styles.pair}>
+            {name}
+            <Text color="quiet">{value}</Text>
+          </Row>
+        )}
         {Boolean(subtitle) && (
           <Text variant="small" color="quiet">
             {subtitle}
           </Text>
         )}
       </Stack>
-      {value !== undefined && (
-        <Text variant="small" color="quiet" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right ?? (onPress && <Icon name="chevron-right" color="quiet" />)}
     </Frame>
   );
@@ -72,18 +75,18 @@ export function ToggleRow({ value, onChange, ...rest }) {
   );
 }
 
-/** A label and its value, as on a receipt. `strong` marks a total. */
-export function ValueRow({ label, value, icon, strong, color }) {
+/**
+ * A label and its value, as on a receipt. `strong` marks a total.
+ * @param wrap for a value in words, which goes under its label when the two don't fit side by side
+ */
+export function ValueRow({ label, value, strong, color, wrap }) {
   const styles = useStyles();
   return (
-    <Row gap="ms" align="flex-start" justify="space-between">
-      <Row style={styles.label}>
-        {icon && <Icon name={icon} size={16} color="quiet" />}
-        <Text variant={strong ? 'heading' : 'body'} color={strong ? 'text' : 'quiet'}>
-          {label}
-        </Text>
-      </Row>
-      <Text variant={strong ? 'heading' : 'strong'} color={color} align="right" style={styles.figure}>
+    <Row gap={0} align="flex-start" justify="space-between" wrap={wrap} style={styles.pair}>
+      <Text variant={strong ? 'heading' : 'body'} color={strong ? 'text' : 'quiet'}>
+        {label}
+      </Text>
+      <Text variant={strong ? 'heading' : 'strong'} color={color} style={!wrap && styles.figure}>
         {value}
       </Text>
     </Row>
@@ -99,8 +102,7 @@ const useStyles = makeStyles(({ space, size }) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.ms,
   },
-  value: { maxWidth: '40%' },
+  pair: { columnGap: space.ms },
   untouchable: { pointerEvents: 'none' },
-  label: { flexShrink: 1 },
-  figure: { flexShrink: 0, maxWidth: '62%', fontVariant: ['tabular-nums'] },
+  figure: { flexShrink: 0, maxWidth: '62%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

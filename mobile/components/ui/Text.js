@@ -19,4 +19,5 @@ export function Text({ variant = 'body', color = 'text', align, style, ...rest }
 
 const aligned = stylesBy((textAlign) => ({ textAlign }), ['center', 'right']);
 
-const useStyles = makeStyles(({ type }) => ({ ...type, base: { flexShrink: 1 } }));
+// Without minWidth, a browser keeps a text as wide as its longest word, over whatever is beside it.
+const useStyles = makeStyles(({ type }) => ({ ...type, base: { flexShrink: 1, minWidth: 0 } }));
