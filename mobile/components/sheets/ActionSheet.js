@@ -15,6 +15,7 @@ import { useJobAction } from './useJobAction';
  * @param body the form's values, checked by `schema` or else by the route's own
  * @param fields those whose errors the children show. Any other refusal is shown above the button.
  * @param confirmLabel words, or `(preview) => words`
+ * @param outcome `(preview) => words`, to say what the action does when it charges and refunds nothing
  * @param doneMessage a toast for success. `onDone(job)` follows it, and by default closes the sheet.
  */
 export function ActionSheet({
@@ -25,6 +26,7 @@ export function ActionSheet({
   fields = [],
   confirmLabel,
   cancelLabel,
+  outcome,
   doneMessage,
   danger,
   onDone,
@@ -63,7 +65,11 @@ export function ActionSheet({
     <Sheet {...sheet} footer={footer}>
       {typeof children === 'function' ? children(state) : children}
       {preview && (
-        <MoneyMoves preview={preview} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />
+        <MoneyMoves
+          preview={preview}
+          outcome={outcome}
+          onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        />
       )}
       {previewing && <Skeleton height={height} />}
     </Sheet>

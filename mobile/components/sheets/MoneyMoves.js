@@ -6,7 +6,7 @@ import { linesTotal } from './moneyLabel';
 const MOVES = ['chargeCents', 'holdCents', 'refundCents', 'releaseCents'];
 
 /** What an action would charge, refund, hold or release, and what would then be owed. */
-export function MoneyMoves({ preview, ...rest }) {
+export function MoneyMoves({ preview, outcome, ...rest }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { isStaff } = useSession();
@@ -35,7 +35,7 @@ export function MoneyMoves({ preview, ...rest }) {
       {moves.length === 0 && (
         <Row>
           <Icon name="check-circle" size={18} color="primary" />
-          <Text>{t('sheets.money.nothing')}</Text>
+          <Text>{outcome?.(preview) ?? t('sheets.money.nothing')}</Text>
         </Row>
       )}
       {balanceCents > 0 && <ValueRow label={t('sheets.money.owed')} value={money(balanceCents)} />}

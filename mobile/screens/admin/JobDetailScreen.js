@@ -11,12 +11,14 @@ import { PaymentPill } from '../../components/dispatch/PaymentPill';
 import { useJobActions } from '../../components/dispatch/useJobActions';
 import { DocumentList } from '../../components/documents/DocumentList';
 import { Timeline } from '../../components/jobs/Timeline';
-import { Row, Section, Unhurried } from '../../components/ui';
+import { Row, Section, Text, Unhurried } from '../../components/ui';
+import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { useGetJobQuery } from '../../store/endpoints/jobs';
 
 export default function JobDetailScreen({ route }) {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const query = useGetJobQuery(route.params.id);
   const job = query.currentData;
   const { run, sheet } = useJobActions();
@@ -37,6 +39,9 @@ export default function JobDetailScreen({ route }) {
             <Row wrap testID="job-state">
               <StatusPill status={job.status} />
               <PaymentPill state={job.paymentState} />
+              <Text variant="heading" style={AT_THE_END}>
+                {money(job.totalCents)}
+              </Text>
             </Row>
             <Unhurried>
               <JobSections {...part} />
@@ -67,3 +72,5 @@ const JobSections = memo(function JobSections(part) {
     </>
   );
 });
+
+const AT_THE_END = { marginLeft: 'auto' };

@@ -103,6 +103,8 @@ export function ContainerSheet({ job, sheet }) {
   const { t } = useTranslation();
   const usable = ({ sizeId, state }) =>
     sizeId === job.sizeId && state !== 'retired' && state !== 'maintenance';
+  const rank = ({ id, state }) => (id === job.containerId ? 0 : state === 'available' ? 1 : 2);
+  const freeFirst = (one, other) => rank(one) - rank(other);
 
   function whereIs({ state, currentJobId, currentJobNumber: number, dropDate, pickupDate }) {
     if (currentJobId === job.id) return t('dispatch.assign.container.thisJob');
@@ -130,7 +132,7 @@ export function ContainerSheet({ job, sheet }) {
         pickupDate: job.pickupDate,
       })}
       query={useListContainersQuery()}
-      rowsOf={({ items }) => items.filter(usable).map(row)}
+      rowsOf={({ items }) => items.filter(usable).sort(freeFirst).map(row)}
     />
   );
 }

@@ -20,6 +20,9 @@ export function PaymentSheet({ job, sheet }) {
       schema={paymentForm}
       title={t('dispatch.action.payment')}
       confirmLabel={t('dispatch.payment.confirm')}
+      outcome={({ balanceCents }) =>
+        t(balanceCents > 0 ? 'dispatch.payment.inPart' : 'dispatch.payment.inFull')
+      }
       doneMessage={t('dispatch.payment.done')}
     >
       {({ errorOf }) => (
