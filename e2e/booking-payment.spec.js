@@ -87,7 +87,7 @@ test('a declined card holds the booking for 30 minutes, and another card keeps i
 
   await payWith(page, DECLINED);
   await expect(heading(page, 'Card declined')).toBeVisible();
-  await expect(page.getByText(/held for 29:[345]\d more/)).toBeVisible();
+  await expect(page.getByText(/held: 29:[345]\d left to pay/)).toBeVisible();
   await shoot(page, 'declined');
   await expectAccessible(page);
   await page.reload();

@@ -1,5 +1,5 @@
 import { optionalWeight } from '#domain/schemas/driver.js';
-import { CONFIRM_ABOVE_POUNDS, loadPounds } from '#domain/weight.js';
+import { CONFIRM_ABOVE_POUNDS, loadPounds, poundsToTons } from '#domain/weight.js';
 import { useTranslation } from '../../localization/useTranslation';
 import { Field, Segmented, Stack } from '../ui';
 
@@ -24,7 +24,7 @@ export function WeightField({ form, label, heavyHint = 'driver.weight.heavy' }) 
         label={label ?? t('driver.weight.label')}
         value={weight.typed}
         suffix={t(`driver.weight.short.${weight.unit}`)}
-        hint={read && t(heavy ? heavyHint : 'driver.weight.both', { pounds })}
+        hint={read && t(heavy ? heavyHint : 'driver.weight.both', { pounds, count: poundsToTons(pounds) })}
         onChangeText={(typed) => change({ typed })}
       />
       <Segmented

@@ -8,11 +8,11 @@ import { Card, Divider, MenuRow, Pill, Section, Stack, Text, ValueRow } from '..
 export function OrderPlace({ job }) {
   const { t } = useTranslation();
   const { includedPounds, overagePerTonCents } = job.prices;
-  const allowance = t('orders.allowance', { pounds: includedPounds, cents: overagePerTonCents });
+  const allowance = t('orders.allowance', { count: poundsToTons(includedPounds), cents: overagePerTonCents });
   return (
     <Section title={t('orders.details')}>
       <Card flush>
-        <PinMap pin={job} height={140} />
+        <PinMap pin={job} height={140} style={SQUARE} />
         <MenuRow icon="map-pin" title={job.address} subtitle={job.instructions} />
         <Divider />
         <MenuRow icon="dumpster" title={`${job.sizeLabel} · ${job.wasteTypeName}`} subtitle={allowance} />
@@ -83,3 +83,5 @@ export function AgreedTerms({ terms: { text, bannedItems, agreedAt } }) {
     </Section>
   );
 }
+
+const SQUARE = { borderRadius: 0 };

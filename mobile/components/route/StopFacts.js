@@ -1,5 +1,6 @@
 import { openURL } from 'expo-linking';
 import { stopKind } from '#domain/route.js';
+import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
@@ -57,7 +58,10 @@ export function StopLoad({ job }) {
     [isSwap ? 'bring' : 'container', [job.containerCode, job.sizeLabel].filter(Boolean).join(' · ')],
     ['takeAway', isSwap && job.swapOf?.containerCode],
     ['waste', job.wasteTypeName],
-    ['weight', job.pounds != null && t('driver.weight.both', { pounds: job.pounds })],
+    [
+      'weight',
+      job.pounds != null && t('driver.weight.both', { pounds: job.pounds, count: poundsToTons(job.pounds) }),
+    ],
     ['dates', dayRange(job.dropDate, job.pickupDate)],
     ['customer', job.customerName],
     ['phone', phone(job.contactPhone)],

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { codeRequest, contactProof } from '#domain/schemas/auth.js';
-import { useForm, useFormat } from '../../hooks';
+import { useForm, useFormat, useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { useAddContactMutation } from '../../store/endpoints/account';
@@ -12,6 +12,7 @@ import { Button, Field, Notice, Sheet, Text } from '../ui';
 export function ContactSheet({ method, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { role } = useSession();
   const [sendCode] = useSendCodeMutation();
   const [addContact] = useAddContactMutation();
   const [sentTo, setSentTo] = useState(null);
@@ -58,6 +59,7 @@ export function ContactSheet({ method, onClose }) {
         {sentTo
           ? breakEmails(t('auth.codeSent', { contact: format.phone(sentTo) }))
           : t('settings.profile.contactHint')}
+        {!sentTo && role === 'customer' && ` ${t('settings.profile.contactLinks')}`}
       </Text>
       {sentTo ? (
         <Field

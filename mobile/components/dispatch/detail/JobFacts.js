@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween } from '#domain/dates.js';
+import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../../hooks';
 import { useTranslation } from '../../../localization/useTranslation';
 import { isOffered } from '../../../utils/staffActions';
@@ -55,10 +56,10 @@ export function JobFacts({ job, onAction }) {
           title={
             job.pounds === null
               ? t('dispatch.job.noWeight')
-              : t('dispatch.job.weight', { pounds: job.pounds })
+              : t('dispatch.job.weight', { count: poundsToTons(job.pounds) })
           }
           subtitle={t('dispatch.job.allowance', {
-            pounds: prices.includedPounds,
+            count: poundsToTons(prices.includedPounds),
             cents: prices.overagePerTonCents,
           })}
           onPress={opens('weight')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { LIMITS } from '#domain/schemas/common.js';
 import { listedFeeForm, ownFeeForm, weightForm } from '#domain/schemas/dispatch.js';
 import { feeDecision } from '#domain/schemas/jobs.js';
+import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../../hooks';
 import { useTranslation } from '../../../localization/useTranslation';
 import { useListFeeTypesQuery } from '../../../store/endpoints/catalog';
@@ -102,7 +103,7 @@ export function WeightSheet({ job, sheet }) {
     >
       {({ errorOf }) => (
         <>
-          <Text color="quiet">{t('dispatch.job.allowance', { pounds, cents })}</Text>
+          <Text color="quiet">{t('dispatch.job.allowance', { count: poundsToTons(pounds), cents })}</Text>
           <WeightField
             heavyHint="dispatch.weight.heavy"
             form={{ ...typed, field: (name) => typed.field(name, errorOf) }}
