@@ -5,7 +5,7 @@ import { isFarFrom, movePin } from '#domain/pin.js';
 import { useTranslation } from '../../localization/useTranslation';
 import { locate } from '../../services/location';
 import { makeStyles } from '../../styles';
-import { Button, IconButton, Notice, Row, Stack, Text } from '../ui';
+import { Announced, Button, IconButton, Notice, Row, Stack, Text } from '../ui';
 import { ApproximatePill } from './ApproximatePill';
 import { MapSurface } from './MapSurface';
 import { METERS_PER_FOOT, shifted, usDistance } from './projection';
@@ -52,6 +52,7 @@ export function PinEditor({ pin, onChange, centre, height = 250, canLocate = tru
 
   // On a phone, Google's marker lifts only after a long press.
   const hint = !google ? 'plain' : Platform.OS === 'web' ? 'drag' : 'hold';
+  const whereabouts = describeMove(t, start, pin);
   return (
     <Stack style={styles.grow}>
       {locating && locating !== 'busy' && <Notice tone="warning" message={t(`map.location.${locating}`)} />}
@@ -84,8 +85,9 @@ export function PinEditor({ pin, onChange, centre, height = 250, canLocate = tru
       <Row gap="xs">
         <Stack flex gap={2}>
           <Text aria-live="polite" variant="label">
-            {describeMove(t, start, pin)}
+            {whereabouts}
           </Text>
+          {pin !== start && <Announced live text={whereabouts} />}
           <ApproximatePill pin={pin} />
         </Stack>
         {NUDGES.map(({ way, icon, by }) => (

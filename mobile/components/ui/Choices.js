@@ -12,7 +12,6 @@ export function Choices({ label, options, chosen, onChoose }) {
             key={id}
             role="radio"
             aria-label={row.title}
-            accessibilityHint={row.subtitle}
             aria-checked={id === chosen}
             right={
               <Icon

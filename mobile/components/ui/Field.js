@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles';
+import { Announced } from './Announced';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -16,14 +17,15 @@ const KEYPADS = {
 };
 
 /** The error under a field, or under any other control. */
-export function FieldError({ message }) {
+export function FieldError({ id, message }) {
   if (!message) return null;
   return (
-    <Row role="alert" gap={6} align="flex-start">
+    <Row id={id} role="alert" gap={6} align="flex-start">
       <Icon name="alert-circle" size={15} color="danger" style={{ marginTop: 2 }} />
       <Text variant="small" color="danger">
         {message}
       </Text>
+      <Announced text={message} />
     </Row>
   );
 }
@@ -50,6 +52,7 @@ export function Field({
   const { prefix = kind === 'money' ? '$' : undefined, onFocus, onBlur, ...input } = rest;
   const { colors, dark } = useTheme();
   const styles = useStyles();
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
   const trackFocus = (isFocused, listener) => (event) => {
     setFocused(isFocused);
@@ -76,6 +79,7 @@ export function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
+          aria-describedby={error || hint ? noteId : undefined}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.8}
@@ -92,9 +96,9 @@ export function Field({
         )}
         {right}
       </View>
-      <FieldError message={error} />
+      <FieldError id={noteId} message={error} />
       {Boolean(hint) && !error && (
-        <Text variant="small" color="quiet">
+        <Text id={noteId} variant="small" color="quiet">
           {hint}
         </Text>
       )}

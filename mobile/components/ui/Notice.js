@@ -1,4 +1,5 @@
 import { fillOf, makeStyles, useTheme } from '../../styles';
+import { Announced } from './Announced';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function Notice({ tone = 'info', icon = ICON_OF_TONE[tone], title, messag
         </Stack>
       </Row>
       {children}
+      {tone === 'danger' && <Announced text={[title, message].filter(Boolean).join('. ')} />}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, useId } from 'react';
 import { Switch, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles';
 import { Card } from './Card';
@@ -25,9 +25,21 @@ export function Menu({ children, style }) {
 export function MenuRow({ icon, tone, title, subtitle, value, right, onPress, style, ...rest }) {
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
+  const subtitleId = useId();
+  // A label takes the place of all the row's words, so the subtitle is read as its description.
+  const described = Boolean(rest['aria-label'] && subtitle) &&
+    typeof subtitle === 'string' && {
+      accessibilityHint: subtitle,
+      'aria-describedby': subtitleId,
+    };
   const name = <Text variant="strong">{title}</Text>;
   return (
-    <Frame style={[styles.row, style]} {...(onPress && { onPress, haptic: 'select' })} {...rest}>
+    <Frame
+      style={[styles.row, style]}
+      {...(onPress && { onPress, haptic: 'select' })}
+      {...described}
+      {...rest}
+    >
       {icon && <IconTile name={icon} tone={tone} />}
       <Stack flex gap={1}>
         {value === undefined ? (
@@ -39,7 +51,7 @@ export function MenuRow({ icon, tone, title, subtitle, value, right, onPress, st
           </Row>
         )}
         {Boolean(subtitle) && (
-          <Text variant="small" color="quiet">
+          <Text id={subtitleId} variant="small" color="quiet">
             {subtitle}
           </Text>
         )}

@@ -1,3 +1,4 @@
+export { Announced } from './Announced';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';

@@ -58,6 +58,7 @@ const Choice = memo(function Choice({ id, chosen, sending, onChoose, ...row }) {
     <MenuRow
       {...row}
       aria-current={chosen}
+      accessibilityState={{ selected: chosen }}
       right={sending ? <ActivityIndicator /> : tick}
       onPress={() => onChoose(id)}
     />
