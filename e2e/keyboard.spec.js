@@ -39,3 +39,22 @@ test('the Tab key never reaches a covered screen', async ({ hauler, openApp }) =
   expect(onDetail).toContain('Actions');
   expect(onDetail).not.toContain('Filters');
 });
+
+test('the tab bar leaves the search results clear while a keyboard shrinks the window', async ({
+  hauler,
+  openApp,
+}) => {
+  await hauler.book();
+  const page = await openApp(hauler.owner, 'jobs');
+  await page.getByTestId('job-card').waitFor();
+  const search = page.getByLabel('Search jobs');
+  const tabs = page.getByRole('tablist');
+  await search.focus();
+  await expect(tabs).toBeVisible();
+  await page.setViewportSize({ width: 360, height: 340 });
+  await expect(tabs).toBeHidden();
+  await page.touchscreen.tap(180, 290);
+  await expect(page.getByRole('heading', { name: 'Job #1001' })).toBeVisible();
+  await tap(page, 'Back');
+  await expect(tabs).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { useLatest, useSpring } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, size, space, useTheme } from '../../styles';
 import { Badge, Icon, Text, Touchable } from '../ui';
+import { useKeyboardCrowds } from './useKeyboardCrowds';
 
 const RAISED_SIZE = 56;
 const RAISED_BY = 22;
@@ -28,12 +29,13 @@ export function TabBar({ tabs, current, onSelect }) {
   const styles = useStyles();
   const select = useLatest(onSelect);
   const bottom = useGapBelow();
+  const crowded = useKeyboardCrowds();
   const [width, setWidth] = useState(0);
   const tabWidth = width / tabs.length;
   const position = tabs.findIndex((tab) => tab.name === current);
 
   return (
-    <View style={[styles.dock, { paddingBottom: bottom }]}>
+    <View style={[styles.dock, { paddingBottom: bottom }, crowded && styles.away]}>
       <Fade />
       <View style={[styles.bar, { maxWidth: Math.min(size.readable, tabs.length * WIDEST_TAB) }]}>
         <Glass />
@@ -116,6 +118,7 @@ const useStyles = makeStyles(({ colors, radius, shadow }) => ({
     paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
+  away: { display: 'none' },
   // Keeps the page's text from peeking out under the bar.
   fade: { position: 'absolute', top: RAISED_BY, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: { width: '100%', height: size.tabBar, borderRadius: radius.xl, boxShadow: shadow.floating },

@@ -1,0 +1,2 @@
+// A phone's keyboard covers the tab bar.
+export const useKeyboardCrowds = () => false;
