@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpring } from '../../hooks/useSpring';
@@ -18,11 +18,15 @@ import { Touchable } from './Touchable';
  */
 export function Toasts({ passive }) {
   const current = useSyncExternalStore(toast.subscribe, toast.current);
+  // A message from before a sheet opened stays behind it, off the sheet's title.
+  const [earlier] = useState(passive && current);
   const { top } = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <View aria-live="polite" style={[styles.host, { top }]}>
-      {current && <Banner key={current.message} {...current} onPress={!passive && current.onPress} />}
+      {current && current !== earlier && (
+        <Banner key={current.message} {...current} onPress={!passive && current.onPress} />
+      )}
     </View>
   );
 }
