@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { nextStop } from '#domain/job-status.js';
 import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
+import { space } from '../../styles';
 import { actionLabel, nextStaffAction, STAFF_ACTIONS } from '../../utils/staffActions';
 import { StatusPill } from '../common';
 import { JobButton } from '../dispatch/JobButton';
@@ -36,13 +37,11 @@ export const JobCard = memo(function JobCard({ job, today, collecting, onAction 
             </Text>
             <StatusPill status={job.status} />
           </Row>
-          <Row justify="space-between" align="flex-start" gap="ms">
-            <Text variant="heading" numberOfLines={2}>
+          <Row wrap align="flex-start" gap={0}>
+            <Text variant="heading" numberOfLines={2} style={NAME}>
               {job.customerName}
             </Text>
-            <Text variant="heading" style={WHOLE}>
-              {format.money(job.totalCents)}
-            </Text>
+            <Text variant="heading">{format.money(job.totalCents)}</Text>
           </Row>
           <Fact icon="map-pin" text={job.address} />
           <Fact icon="calendar" {...whenFact(job, today, t, format)} />
@@ -93,4 +92,5 @@ function Fact({ icon, text, color }) {
   );
 }
 
-const WHOLE = { flexShrink: 0 };
+// A total that would leave the name less than this goes on the next line.
+const NAME = { flexGrow: 1, flexBasis: '60%', paddingRight: space.ms };

@@ -20,7 +20,8 @@ export function CrewRow({ person, onPress }) {
       icon={person.role === 'driver' ? 'truck' : 'briefcase'}
       title={nameOf(person)}
       subtitle={person.role === 'driver' ? stops : `${role} · ${stops}`}
-      right={<Pill {...LOOKS[person.status]} label={status} style={{ alignSelf: 'center' }} />}
+      value={<Pill {...LOOKS[person.status]} label={status} />}
+      right={false}
       onPress={onPress}
     />
   );

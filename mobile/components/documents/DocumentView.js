@@ -40,7 +40,7 @@ export function DocumentView({ document }) {
         {customer && <Party {...customer} />}
         {customer && <Divider />}
         {facts.map(({ label, value }) => (
-          <ValueRow key={label} label={label} value={value} />
+          <ValueRow key={label} wordy label={label} value={value} />
         ))}
       </Card>
     </>

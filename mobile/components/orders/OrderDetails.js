@@ -48,6 +48,7 @@ export function OrderPrice({ job }) {
         )}
         <Divider />
         <ValueRow
+          wordy
           label={t(`paymentState.${job.paymentState}`)}
           value={card ? t('payment.savedCard', card) : ''}
         />

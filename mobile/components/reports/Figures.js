@@ -50,7 +50,7 @@ function Figure({ label, value, hint }) {
       >
         {value}
       </Text>
-      <Text variant="small" color="quiet">
+      <Text variant="small" color="quiet" maxFontSizeMultiplier={1.6}>
         {hint}
       </Text>
     </Card>

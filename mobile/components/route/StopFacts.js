@@ -70,7 +70,7 @@ export function StopLoad({ job }) {
     <Card>
       {rows.map(
         ([name, value]) =>
-          Boolean(value) && <ValueRow key={name} wrap label={t(`driver.fact.${name}`)} value={value} />,
+          Boolean(value) && <ValueRow key={name} wordy label={t(`driver.fact.${name}`)} value={value} />,
       )}
     </Card>
   );

@@ -72,5 +72,5 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   small: { minHeight: size.target, paddingHorizontal: space.ms, borderRadius: radius.md },
   medium: { minHeight: size.control, paddingHorizontal: space.md, borderRadius: radius.card },
   large: { minHeight: size.gloved, paddingHorizontal: space.md, borderRadius: radius.lg },
-  flex: { flex: 1 },
+  flex: { flex: 1, paddingHorizontal: space.sm },
 }));

@@ -66,7 +66,11 @@ export function Field({
         <Row justify="space-between">
           <Text variant="label">{label}</Text>
           {counter && (
-            <Text variant="caption" color="quiet">{`${input.value?.length ?? 0}/${input.maxLength}`}</Text>
+            <Text
+              variant="caption"
+              color="quiet"
+              style={styles.whole}
+            >{`${input.value?.length ?? 0}/${input.maxLength}`}</Text>
           )}
         </Row>
       )}
@@ -90,7 +94,7 @@ export function Field({
           {...input}
         />
         {Boolean(suffix) && (
-          <Text color="quiet" style={styles.suffix}>
+          <Text color="quiet" style={styles.whole}>
             {suffix}
           </Text>
         )}
@@ -129,5 +133,5 @@ const useStyles = makeStyles(({ colors, space, radius, size, type }) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, paddingVertical: space.ms, textAlignVertical: 'top' },
-  suffix: { flexShrink: 0 },
+  whole: { flexShrink: 0 },
 }));

@@ -10,7 +10,7 @@ export function Pill({ label, icon, tone = 'neutral', style }) {
   return (
     <Row gap={5} style={[styles.pill, fillOf(fill), style]}>
       {icon && <Icon name={icon} size={13} color={ink} />}
-      <Text variant="caption" color={ink}>
+      <Text variant="caption" color={ink} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Row>

@@ -1,4 +1,4 @@
-import { Children, Fragment, useId } from 'react';
+import { Children, Fragment, isValidElement, useId } from 'react';
 import { Switch, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles';
 import { Card } from './Card';
@@ -47,7 +47,7 @@ export function MenuRow({ icon, tone, title, subtitle, value, right, onPress, st
         ) : (
           <Row wrap gap={0} justify="space-between" style={styles.pair}>
             {name}
-            <Text color="quiet">{value}</Text>
+            {isValidElement(value) ? value : <Text color="quiet">{value}</Text>}
           </Row>
         )}
         {Boolean(subtitle) && (
@@ -88,17 +88,21 @@ export function ToggleRow({ value, onChange, ...rest }) {
 }
 
 /**
- * A label and its value, as on a receipt. `strong` marks a total.
- * @param wrap for a value in words, which goes under its label when the two don't fit side by side
+ * A label and its value, as on a receipt. `strong` marks a total. A value with no room goes on the next line.
+ * @param wordy for a short label and a value in words, which may then take most of the line
  */
-export function ValueRow({ label, value, strong, color, wrap }) {
+export function ValueRow({ label, value, strong, color, wordy }) {
   const styles = useStyles();
   return (
-    <Row gap={0} align="flex-start" justify="space-between" wrap={wrap} style={styles.pair}>
-      <Text variant={strong ? 'heading' : 'body'} color={strong ? 'text' : 'quiet'}>
+    <Row gap={0} align="flex-start" justify="space-between" wrap style={styles.pair}>
+      <Text
+        variant={strong ? 'heading' : 'body'}
+        color={strong ? 'text' : 'quiet'}
+        style={!wordy && styles.label}
+      >
         {label}
       </Text>
-      <Text variant={strong ? 'heading' : 'strong'} color={color} style={!wrap && styles.figure}>
+      <Text variant={strong ? 'heading' : 'strong'} color={color} style={!wordy && styles.figure}>
         {value}
       </Text>
     </Row>
@@ -116,5 +120,6 @@ const useStyles = makeStyles(({ space, size }) => ({
   },
   pair: { columnGap: space.ms },
   untouchable: { pointerEvents: 'none' },
-  figure: { flexShrink: 0, maxWidth: '62%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  label: { flexGrow: 1, flexBasis: '56%' },
+  figure: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 }));

@@ -37,7 +37,7 @@ export default function BusinessSetupScreen() {
           kind="phone"
           {...form.field('phone')}
         />
-        <ValueRow label={t('setup.business.currency')} value={t('setup.business.dollars')} />
+        <ValueRow wordy label={t('setup.business.currency')} value={t('setup.business.dollars')} />
       </Card>
       <FirstZones form={form} />
       <LeaveQuestion when={form.dirty} />

@@ -55,19 +55,15 @@ export default function CustomersScreen({ navigation }) {
 function CustomerRow({ customer: { name, phone, email, balanceCents }, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const owes = (
-    <Pill tone="warning" label={t('dispatch.money.owes', { cents: balanceCents })} style={CENTRED} />
-  );
+  const owes = <Pill tone="warning" label={t('dispatch.money.owes', { cents: balanceCents })} />;
   return (
     <Card flush>
       <MenuRow
         title={name}
         subtitle={phone ? format.phone(phone) : breakEmails(email)}
-        right={balanceCents > 0 ? owes : undefined}
+        value={balanceCents > 0 ? owes : undefined}
         onPress={onPress}
       />
     </Card>
   );
 }
-
-const CENTRED = { alignSelf: 'center' };
