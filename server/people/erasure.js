@@ -39,8 +39,8 @@ async function eraseJobs(work, record) {
   await ofThoseJobs(db.updateTable('jobEvents').set({ note: null }))
     .where('actorId', '=', userId)
     .execute();
-  // The staff's notices of these jobs name them.
-  await ofThoseJobs(db.deleteFrom('notifications')).execute();
+  // The one notice to the crew that names the customer.
+  await ofThoseJobs(db.deleteFrom('notifications')).where('kind', '=', 'requested').execute();
   return jobs;
 }
 

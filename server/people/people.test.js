@@ -150,7 +150,7 @@ test('deleting an account waits for open jobs and balances', async (context) => 
 });
 
 test('a deleted account is erased, and its invoices stay', async (context) => {
-  const { server, owner, customer, business, book, takeTo } = await setUp(context);
+  const { server, owner, customer, driver, business, book, takeTo } = await setUp(context);
   const { email } = customer.user;
   const job = await takeTo(await book(), 'completed');
   const tablet = await server.signIn(email);
@@ -163,6 +163,7 @@ test('a deleted account is erased, and its invoices stay', async (context) => {
     (await owner.get(`/jobs?q=${job.number}`)).items.map(({ id }) => id),
     [job.id],
   );
+  assert.equal((await driver.get('/notifications')).items[0].kind, 'stop_assigned');
   for (const table of ['users', 'customers', 'jobs', 'jobEvents', 'notifications']) {
     const rows = JSON.stringify(await server.app.db.selectFrom(table).selectAll().execute());
     for (const trace of [email, 'Casey', 'Gate code', '5125550100'])
