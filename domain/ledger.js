@@ -27,6 +27,18 @@ export const billed = (books, key = 'totalCents') =>
     key,
   );
 
+/** All that stands invoiced, less its credits, in the shape of a quote. */
+export function standingBill(books) {
+  const live = liveInvoices(books).map(({ id }) => id);
+  const lines = books.invoices
+    .filter(({ id, invoiceId }) => live.includes(invoiceId ?? id))
+    .flatMap((one) =>
+      one.lines.map((line) => ({ ...line, cents: one.invoiceId ? -line.cents : line.cents })),
+    );
+  const totals = ['subtotalCents', 'taxCents', 'totalCents'].map((key) => [key, billed(books, key)]);
+  return { lines, ...Object.fromEntries(totals) };
+}
+
 /** Money that has come in, less money that has gone back. */
 export const paidCents = ({ payments }) => netOf(payments.filter(hasMoved), 'amountCents');
 

@@ -5,7 +5,7 @@ import { hasTooManyUnheld } from '../booking/unheld.js';
 import { finishAccepting } from '../jobs/accept.js';
 import { closeJob } from '../jobs/close.js';
 import { recordEvent } from '../jobs/timeline.js';
-import { notify } from '../notifications/notify.js';
+import { notify, notifyOfRequest } from '../notifications/notify.js';
 import { declinedCards, findCard } from './cards.js';
 import { receive, startCardPayment } from './collect.js';
 import { confirmRefund, refundOverpayment } from './refund.js';
@@ -13,13 +13,16 @@ import { confirmRefund, refundOverpayment } from './refund.js';
 const CHECKOUT_RETRY_MS = 30 * MINUTE_MS;
 const LATER_RETRY_MS = 24 * HOUR_MS;
 
+const asPayer = (work, payment) => ({ ...work, actor: { userId: payment.payerId } });
+
 async function held(work, job, payment, { id }) {
   const isRequest = job.status === 'requested';
   Object.assign(payment, { providerPaymentId: id, step: isRequest ? null : 'release' });
   if (!isRequest) return;
+  // Or the timeline would end on the card that was declined.
+  if (job.payBy) recordEvent(work, job, 'payment_held', { params: { cents: payment.amountCents } });
   Object.assign(job, { cardId: payment.cardId, payBy: null });
-  const asPayer = { ...work, actor: { userId: payment.payerId } };
-  if (payment.payerId) await notify(asPayer, job, 'staff', 'requested', { name: job.customerName });
+  if (payment.payerId) await notifyOfRequest(asPayer(work, payment), job);
 }
 
 function authorizedToCharge(work, job, payment, { id }) {
@@ -30,8 +33,11 @@ function authorizedToCharge(work, job, payment, { id }) {
 }
 
 async function captured(work, job, payment) {
-  if (job.acceptingBy) await finishAccepting({ ...work, actor: { userId: job.acceptingBy } }, job);
+  const isAcceptance = Boolean(job.acceptingBy);
+  if (isAcceptance) await finishAccepting({ ...work, actor: { userId: job.acceptingBy } }, job);
   await receive(work, job, payment);
+  if (payment.payerId && !isAcceptance)
+    await notify(asPayer(work, payment), job, 'staff', 'payment_received', { cents: payment.amountCents });
   // The job may have been cancelled or credited while the provider was working.
   await refundOverpayment(work, job);
 }

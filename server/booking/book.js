@@ -15,7 +15,7 @@ import { zipCentre } from '../geocode/zips.js';
 import { presentQuote } from '../jobs/present.js';
 import { nextNumber, saveJob, startJob } from '../jobs/store.js';
 import { raiseAlert, recordEvent, resolveAlerts } from '../jobs/timeline.js';
-import { notify } from '../notifications/notify.js';
+import { notifyOfRequest } from '../notifications/notify.js';
 import { priceRental } from './price.js';
 import { hasTooManyUnheld, MAX_UNHELD_REQUESTS } from './unheld.js';
 
@@ -95,7 +95,7 @@ export async function placeJob(work, request, { rental, customer, card, swapOfId
   checkPin(work, job);
   if (card) await payByCard(work, job, card, actor.userId);
   await saveJob(work, job);
-  if (job.payments.length === 0) await notify(work, job, 'staff', 'requested', { name: job.customerName });
+  if (job.payments.length === 0) await notifyOfRequest(work, job);
   return job;
 }
 

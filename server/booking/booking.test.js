@@ -144,7 +144,8 @@ test('a declined card can be retried for 30 minutes; then the request is cancell
   });
   assert.equal(stillFailing.payBy, lapsed.payBy);
   await server.advance({ minutes: 2 });
-  assert.equal((await reload(saved)).paymentState, 'authorized');
+  const { paymentState, events } = await reload(saved);
+  assert.deepEqual([paymentState, events.at(-1).text], ['authorized', '$433.00 held on the card']);
   assert.equal((await reload(lapsed)).status, 'cancelled');
   const { items } = await customer.get(`/availability?sizeId=${size.id}&from=${day(2)}&to=${day(3)}`);
   assert.deepEqual(

@@ -97,10 +97,11 @@ test('the customer is asked the day before pickup, and extended days are never b
 });
 
 test('a swap is one stop, and each load is billed to its own job', async (t) => {
-  const { server, customer, driver, jobAt, takeTo, move, act, reload, containerStates, day } =
+  const { server, owner, customer, driver, jobAt, takeTo, move, act, reload, containerStates, day } =
     await openForBusiness(t);
   const full = await jobAt('on_site', { dropDate: day(1), pickupDate: day(8) });
   const swap = await act(customer, full, 'swap', { date: day(3), pickupDate: day(9) });
+  assert.match((await owner.get('/notifications')).items[0].text, /^Swap request #1002 from Casey/);
   assert.deepEqual([swap.swapOf.id, swap.lat, swap.paymentState], [full.id, full.lat, 'authorized']);
   assert.deepEqual([(await reload(full)).pickupDate, (await reload(full)).swap.id], [day(8), swap.id]);
   await takeTo(swap, 'scheduled');

@@ -11,7 +11,8 @@ const words = (text) => text.trim().split(/\s+/);
 const WORK_COLUMNS = words(`
   id number businessId version status state customerId customerName contactPhone sizeId sizeLabel wasteTypeId
   wasteTypeName containerId driverId zoneId address lat lng pinSource instructions dropDate pickupDate
-  pickupRequestedDate nextStopDate stopOrder swapOfId swapDate pounds declineReason createdAt updatedAt`);
+  pickupRequestedDate deliveredDate pickedUpDate nextStopDate stopOrder swapOfId swapDate pounds declineReason
+  createdAt updatedAt`);
 const MONEY_COLUMNS = words(
   'quoteCents finalCents totalCents paidCents balanceCents balanceSince paymentState',
 );
@@ -45,7 +46,7 @@ const HIDDEN_EVENTS = {
   staff: new Set(),
   driver: new Set(
     words(
-      'paid payment_failed payment_voided refunded refund_failed discount fee_approved late_days_waived rule_waived',
+      'paid payment_failed payment_held payment_voided refunded refund_failed discount fee_approved late_days_waived rule_waived',
     ),
   ),
   customer: new Set(
@@ -129,8 +130,6 @@ export function presentJob(job, { role, t, today }) {
     today,
     zip: job.zip,
     pinFar: Boolean(job.pinFar),
-    deliveredDate: job.deliveredDate,
-    pickedUpDate: job.pickedUpDate,
     weightPending: Boolean(job.weightPending),
     stranded: Boolean(job.stranded),
     swapOf: job.swapOf,

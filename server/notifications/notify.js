@@ -98,3 +98,9 @@ export async function notify(work, job, audience, kind, params) {
     if (wanted) await queuePush(work, { id, userId, kind, number: job.number });
   }
 }
+
+export const notifyOfRequest = (work, job) =>
+  notify(work, job, 'staff', 'requested', {
+    name: job.customerName,
+    context: job.swapOfId ? 'swap' : undefined,
+  });

@@ -21,6 +21,18 @@ export async function createLink(work, jobId) {
   return { token, expiresAt };
 }
 
+/** When the job's link ends, or null if it has none that works. */
+export async function linkExpiry(scope, jobId) {
+  if (!(await loadJobRow(scope, jobId))) throw notFound();
+  const link = await scope.db
+    .selectFrom('payLinks')
+    .select('expiresAt')
+    .where('jobId', '=', jobId)
+    .where('expiresAt', '>', scope.now)
+    .executeTakeFirst();
+  return link?.expiresAt ?? null;
+}
+
 /** The link that a token opens. One that is unknown, replaced or expired gets the same refusal. */
 export async function requireLink(db, token, now) {
   const link = await db

@@ -143,3 +143,22 @@ test("a link's receipt has the figures of the full one, and nothing about the pe
   for (const secret of ['Caller', '0142', '4711', brand, last4, job.id, id])
     assert.ok(!JSON.stringify(receipt).includes(secret), secret);
 });
+
+test('staff can see that a link is out without ending it', async (context) => {
+  const { visitor, path, job, owner, server } = await phoneBooking(context, 'on_site');
+  const { expiresAt } = await owner.get(`/jobs/${job.id}/pay-link`);
+  assert.equal((await visitor.get(path)).expiresAt, expiresAt);
+
+  await server.advance({ days: 8 });
+  assert.deepEqual(await owner.get(`/jobs/${job.id}/pay-link`), { expiresAt: null });
+});
+
+test('staff hear of a balance paid through the link, but not of a charge that they made', async (context) => {
+  const { visitor, path, payment, owner, noticesFor, jobAt } = await phoneBooking(context, 'accepted');
+  const told = async () => (await noticesFor(owner)).filter((kind) => kind === 'payment_received').length;
+  await jobAt('accepted');
+  assert.equal(await told(), 0);
+
+  await visitor.post(`${path}/pay`, await payment());
+  assert.equal(await told(), 1);
+});

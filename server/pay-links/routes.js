@@ -7,23 +7,24 @@ import { settleJob } from '../billing/settle.js';
 import { attemptLimit } from '../platform/attempts.js';
 import { readScope, transact } from '../platform/work.js';
 import { keepCard, payDue, payerOf, placePin } from './changes.js';
-import { createLink, requireLink } from './links.js';
+import { createLink, linkExpiry, requireLink } from './links.js';
 import { viewLink } from './view.js';
 
 const linkWrites = attemptLimit({ code: 'pay_link_busy', max: 40, minutes: 60 });
 
 export default async function payLinkRoutes(app) {
+  const ofJob = { config: { access: STAFF }, schema: { params: idParams } };
+
+  app.get('/jobs/:id/pay-link', ofJob, async (request) => ({
+    expiresAt: await linkExpiry(await request.read(), request.params.id),
+  }));
+
   // Not through request.write, which would keep the reply, and with it the token.
-  app.post(
-    '/jobs/:id/pay-link',
-    { config: { access: STAFF }, schema: { params: idParams } },
-    async (request) => {
-      const { actor, params } = request;
-      const scope = { businessId: actor.businessId, actor };
-      const { token, expiresAt } = await transact(app, scope, (work) => createLink(work, params.id));
-      return { link: `${app.publicUrl()}/app/pay/${token}`, expiresAt };
-    },
-  );
+  app.post('/jobs/:id/pay-link', ofJob, async ({ actor, params }) => {
+    const scope = { businessId: actor.businessId, actor };
+    const { token, expiresAt } = await transact(app, scope, (work) => createLink(work, params.id));
+    return { link: `${app.publicUrl()}/app/pay/${token}`, expiresAt };
+  });
 
   app.decorateRequest('link', null);
   async function openLink(request, reply) {

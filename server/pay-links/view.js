@@ -1,5 +1,5 @@
 import { amountDue } from '#domain/job-actions.js';
-import { billed, liveInvoices } from '#domain/ledger.js';
+import { standingBill } from '#domain/ledger.js';
 import { mayMovePin } from '#domain/pay-link.js';
 import { pinOf } from '#domain/pin.js';
 import { quoteRental } from '#domain/quote.js';
@@ -8,17 +8,9 @@ import { presentQuote } from '../jobs/present.js';
 import { loadJobRecord } from '../jobs/queries.js';
 import { receiptsOfLink } from './receipts.js';
 
-/** A request's quote, or else all that stands invoiced, less its credits. */
 function billOf(job) {
   if (job.status === 'requested') return quoteRental(job);
-  const live = liveInvoices(job).map(({ id }) => id);
-  const lines = job.invoices
-    .filter(({ id, invoiceId }) => live.includes(invoiceId ?? id))
-    .flatMap(({ lines: saved, invoiceId }) =>
-      JSON.parse(saved).map((line) => ({ ...line, cents: invoiceId ? -line.cents : line.cents })),
-    );
-  const totals = ['subtotalCents', 'taxCents', 'totalCents'].map((key) => [key, billed(job, key)]);
-  return { lines, ...Object.fromEntries(totals) };
+  return standingBill({ invoices: job.invoices.map((one) => ({ ...one, lines: JSON.parse(one.lines) })) });
 }
 
 /** What whoever holds the link may see. It leaves out the customer's name, phone, instructions and cards. */

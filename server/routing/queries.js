@@ -14,7 +14,7 @@ const MAX_LOADS = 50;
 // Staff get the driver's view too, since a route is kept on the phone.
 const driverViews = (db, slot) =>
   jobsWithNames(db)
-    .select([...summaryColumns('driver'), 'deliveredDate', 'pickedUpDate'].map((column) => `jobs.${column}`))
+    .select(summaryColumns('driver').map((column) => `jobs.${column}`))
     .where('jobs.businessId', '=', slot('businessId'));
 
 const selectOpen = precompile((db, slot) =>
