@@ -88,6 +88,30 @@ test("a caller's declined card doesn't hold up the next phone booking", async ({
   await expect(field(page, 'Name')).toHaveValue('');
 });
 
+test('booking again starts filled in after a declined booking was settled elsewhere', async ({
+  openApp,
+  hauler,
+}) => {
+  const past = await hauler.takeTo(await hauler.book(), 'completed');
+  const page = await openApp(hauler.customer, `orders/${past.id}`);
+  await goOn(page, 'Which days?', /Book again/);
+  await tapDays(page, hauler.day(4));
+  await goOn(page, 'Your quote');
+  await goOn(page, 'Payment');
+  await tap(page, 'New card', 'radio');
+  await booking.payWith(page, booking.DECLINED);
+  await tap(page, 'Open the order');
+  const [declined] = await jobsOf(hauler);
+  await hauler.owner.post(`/jobs/${declined.id}/status`, { status: 'accepted', unpaid: true });
+  await expect(page.getByRole('button', { name: /^Invoice INV-0002/ })).toBeVisible();
+
+  await tap(page, 'Back');
+  await goOn(page, 'Which days?', /Book again/);
+  await tapDays(page, hauler.day(4));
+  await goOn(page, 'Your quote');
+  await expect(page.getByText(SITE.address).filter({ visible: true })).toBeVisible();
+});
+
 test('a past order is booked and paid again within six taps', async ({ openApp, hauler }) => {
   const { customer, book, takeTo } = hauler;
   const past = await takeTo(await book(), 'completed');

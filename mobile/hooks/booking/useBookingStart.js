@@ -42,8 +42,8 @@ export function useBookingStart({ route, navigation }) {
 
   const asked = Boolean(fromJobId || (isStaff && customerId));
   const query = fromJobId && !job ? jobQuery : personId && !person ? personQuery : null;
-  const underWay =
-    draft.attempt || (fromJobId ? draft.again?.jobId === fromJobId : draft.customer.id === customerId);
+  const isSame = fromJobId ? draft.again?.jobId === fromJobId : draft.customer.id === customerId;
+  const underWay = draft.attempt || (isSame && !draft.declinedJobId);
   const replaces = Boolean(draft.sizeId || draft.customer.name) && !draft.declinedJobId;
 
   const keep = useCallback(

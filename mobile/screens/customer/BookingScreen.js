@@ -17,9 +17,10 @@ export default function BookingScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { isStaff } = useSession();
   const [booked, setBooked] = useState(null);
-  const start = useBookingStart({ route, navigation });
   const flow = useBookingFlow();
   const checkout = useCheckout(flow, finish);
+  // After the checkout, whose effect clears a draft that was paid for elsewhere, and must not clear the new one.
+  const start = useBookingStart({ route, navigation });
   const { attempt, declinedJobId } = flow.form;
 
   function open({ id }) {
