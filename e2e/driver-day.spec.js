@@ -35,6 +35,8 @@ test('a new driver joins by code, and the job that the owner assigns appears on 
   await tap(owner, 'Assign driver');
   await tap(owner, /^Sam Newhire/);
   await expect(stopCard(driver, job.address)).toContainText('Scheduled');
+  await expect(stopCard(driver, job.address)).toContainText(job.instructions);
+  await shoot(driver, 'next-stop');
   await expect(owner.getByTestId('job-state')).toContainText('Scheduled');
 
   await tap(driver, 'En route');

@@ -29,6 +29,11 @@ export function StopList({ stops, today, steps, onOpen }) {
           <Card selected={job === current}>
             <Touchable haptic="select" onPress={() => onOpen(job)}>
               <StopHeading job={job} place={index + 1} current={job === current}>
+                {job === current && Boolean(job.instructions) && (
+                  <Text variant="strong" numberOfLines={2}>
+                    {job.instructions}
+                  </Text>
+                )}
                 <Text variant="small" color="quiet" numberOfLines={1} style={ABOVE_PILLS}>
                   {[`#${job.number}`, job.containerCode, job.customerName].filter(Boolean).join(' · ')}
                 </Text>
