@@ -147,6 +147,21 @@ test('prices are changed in dollars, and a bad one keeps the form', async ({
   expect((await saved('/zones'))[1]).toMatchObject({ zips: ['78746'], feeCents: 3500, taxRatePct: 6.25 });
 });
 
+test('Pricing says when a size has no container, and leads to adding one', async ({
+  openApp,
+  hauler: { owner },
+}) => {
+  await owner.post('/sizes', { label: '30 yd', basePriceCents: 52500 });
+  const page = await openApp(owner, 'pricing');
+  const warning = page.getByText("Customers can't book 30 yd");
+  await expect(warning).toBeVisible();
+  await shoot(page, 'unstocked');
+  await tap(page, 'Add containers');
+  await tap(page, /^Add \d+ container/);
+  await expect(page.getByRole('heading', { name: 'Sizes' })).toBeVisible();
+  await expect(warning).toHaveCount(0);
+});
+
 test('rules, working days, terms and business details are set from Pricing', async ({
   openApp,
   hauler: { owner, day },
