@@ -75,6 +75,17 @@ test('whoever paid through the link finds the receipt there, with no name or car
   await expect(page.getByText("You're all set")).toBeVisible();
 });
 
+test('a pin that comes after the truck has set out is refused in words', async ({ openApp, hauler }) => {
+  const { job, link } = await linkToPhoneBooking(hauler, 'scheduled');
+  const page = await openApp(null, link);
+  await tap(page, 'Move the pin 10 ft north');
+  await hauler.takeTo(job, 'en_route_drop');
+  await tap(page, 'Confirm spot');
+  await expect(page.getByText("The pin can't be moved any more.")).toBeVisible();
+  await shoot(page, 'link-pin-late');
+  await goOn(page, 'Payment');
+});
+
 test('an expired link says what to do', async ({ openApp, hauler, server }) => {
   const { link } = await linkToPhoneBooking(hauler, 'accepted');
   await server.advance({ days: 8 });

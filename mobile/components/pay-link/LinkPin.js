@@ -16,6 +16,16 @@ export function LinkPin({ token, link, onBack, onDone }) {
     if (data) onDone();
   }
 
+  const frame = { title: t('booking.pin.title'), subtitle: link.business.name, onBack };
+  // The truck set out, or the job ended, while this page was open.
+  if (!link.pin) {
+    return (
+      <Screen {...frame} footer={<Button title={t('common.continue')} onPress={onDone} />}>
+        <Notice tone="warning" message={t('booking.link.pinLocked')} />
+      </Screen>
+    );
+  }
+
   const footer = (
     <>
       <Notice tone="danger" message={error?.message} />
@@ -23,7 +33,7 @@ export function LinkPin({ token, link, onBack, onDone }) {
     </>
   );
   return (
-    <Screen title={t('booking.pin.title')} subtitle={link.business.name} onBack={onBack} footer={footer}>
+    <Screen {...frame} footer={footer}>
       <Text>
         {t('booking.link.pinIntro', { size: link.sizeLabel, address: link.address, date: link.dropDate })}
       </Text>

@@ -59,8 +59,7 @@ function OpenLink({ token, link, config, onBack, onRefresh }) {
   const movePin = link.pin ? () => setPlacing(true) : undefined;
 
   if (receipt) return <LinkReceipt receipt={receipt} onBack={() => openReceipt(null)} />;
-  if (placing && link.pin)
-    return <LinkPin token={token} link={link} onBack={onBack} onDone={() => setPlacing(false)} />;
+  if (placing) return <LinkPin token={token} link={link} onBack={onBack} onDone={() => setPlacing(false)} />;
   if (payable)
     return (
       <LinkPayment
