@@ -221,7 +221,10 @@ test('an admin extends, asks for pickup, then swaps and accepts at once, and the
   await confirm(page, /· \$433\.00$/);
   await tap(page, 'Accept');
   await expect(sheetOf(page)).toContainText('#1002');
+  await expect(sheetOf(page)).toContainText('takes away the full dumpster of job #1001');
+  await shoot(page, 'accept-swap');
   await tap(page, 'Accept and charge $433.00');
+  await expect(sheetOf(page).getByText(/^Swap \w+, /)).toBeVisible();
   await confirm(page, /^Me/);
   await page.goto(`/app/jobs/${job.id}`);
   await tap(page, /^Swapped by job #1002/);
@@ -262,6 +265,22 @@ test('a pay link is made and copied, and opens that job with no sign-in', async 
   const caller = await openApp(null, await page.evaluate(() => navigator.clipboard.readText()));
   await tap(caller, 'Confirm spot');
   await expect(caller.getByRole('button', { name: 'Pay $433.00' })).toBeVisible();
+});
+
+test('a pay link that is out is ended only when staff ask for a new one', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'accepted');
+  const { link } = await hauler.owner.post(`/jobs/${job.id}/pay-link`, {});
+  const statusOfLink = async () =>
+    (await hauler.owner.send('GET', `/pay-links/${link.split('/').at(-1)}`)).status;
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(page, 'Share pay link');
+  await expect(sheetOf(page)).toContainText('A new one ends it.');
+  await shoot(page, 'pay-link-out');
+  expect(await statusOfLink()).toBe(200);
+
+  await tap(page, 'Make a new link');
+  await expect(sheetOf(page)).toContainText('/app/pay/');
+  expect(await statusOfLink()).toBe(404);
 });
 
 test('an admin records a step for a driver whose phone is dead', async ({ server, hauler, openApp }) => {

@@ -26,6 +26,15 @@ test('a refund is part or all of what was paid, and never more', async ({ hauler
   await shoot(page, 'refund');
   await confirm(page, 'Refund $33.00');
   await expect(page.getByRole('button', { name: /^Credit note/ })).toContainText('$33.00');
+  const customer = await openApp(hauler.customer, `orders/${job.id}`);
+  for (const reader of [page, customer]) {
+    await expect(reader.getByTestId('price-lines')).toContainText(
+      'Refund: We were late-$30.48Subtotal$369.52Tax (8.25%)$30.48Total$400.00',
+    );
+    await reader.getByTestId('price-lines').scrollIntoViewIfNeeded();
+  }
+  await shoot(page, 'bill');
+  await shoot(customer, 'order-bill');
 
   await chooseAction(page, 'Refund');
   await tap(page, 'Everything: $400.00', 'checkbox');

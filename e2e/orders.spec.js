@@ -100,6 +100,16 @@ test('keeping it longer shows the price first, and a taken day offers others', a
   expect(await hauler.owner.get(`/jobs/${job.id}`)).toMatchObject({ pickupDate: day(13), paidCents: 48171 });
 });
 
+test('keeping it longer starts on the next day that the hauler works', async ({ hauler, openApp }) => {
+  const job = await hauler.takeTo(await hauler.book(), 'on_site');
+  await hauler.owner.patch('/rules', { holidays: [hauler.day(11)] });
+  const page = await openApp(hauler.customer, `orders/${job.id}`);
+  await tap(page, 'Keep it longer');
+  await expect(page.getByRole('button', { name: /^Keep until .* \$32\.48$/ })).toBeVisible();
+  await expect(sheetOf(page).getByRole('alert')).toHaveCount(0);
+  await shoot(page, 'extend-past-closed');
+});
+
 test('an extension whose reply is lost is charged once', async ({ hauler, openApp }) => {
   const job = await hauler.takeTo(await hauler.book(), 'on_site');
   const page = await openApp(hauler.customer, `orders/${job.id}`);
@@ -141,6 +151,8 @@ test('a customer asks for early pickup', async ({ hauler, openApp }) => {
   await shoot(page, 'pickup');
   await tap(page, /^Ready on/);
   await expect(statusOf(page)).toContainText('Pickup requested');
+  await expect(page.getByRole('button', { name: 'Change pickup day' })).toContainText(longDay(hauler.day(5)));
+  await shoot(page, 'pickup-asked');
   expect((await hauler.driver.get(`/jobs/${job.id}`)).nextStopDate).toBe(hauler.day(5));
 });
 

@@ -14,6 +14,7 @@ export function formatsFor(language) {
   const patterns = PATTERNS[language];
   const instant = (pattern) => (at) => format(new Date(at), pattern, { locale: dateLocale(language) });
   const monthDay = (day) => formatDay(day, language, patterns.monthDay);
+  const dayRange = (from, to) => (from === to ? monthDay(from) : `${monthDay(from)} – ${monthDay(to)}`);
   return {
     language,
     money: formatMoney,
@@ -22,7 +23,12 @@ export function formatsFor(language) {
     shortDay: (day) => formatDay(day, language, 'shortDay'),
     date: (day) => formatDay(day, language, 'date'),
     monthDay,
-    dayRange: (from, to) => (from === to ? monthDay(from) : `${monthDay(from)} – ${monthDay(to)}`),
+    dayRange,
+    /** A job's days as booked, or once it is picked up, as they were. */
+    stay: (job) =>
+      job.pickedUpDate
+        ? dayRange(job.deliveredDate, job.pickedUpDate)
+        : dayRange(job.dropDate, job.pickupDate),
     time: instant(patterns.time),
     dateTime: instant(patterns.dateTime),
   };

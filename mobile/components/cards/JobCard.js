@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { nextStop } from '#domain/job-status.js';
+import { stopKind } from '#domain/route.js';
 import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { space } from '../../styles';
@@ -60,8 +60,10 @@ export const JobCard = memo(function JobCard({ job, today, collecting, onAction 
 });
 
 function whenFact(job, today, t, format) {
-  const stop = nextStop(job);
-  const range = format.dayRange(job.dropDate, job.pickupDate);
+  const stop = stopKind(job);
+  const range = format.stay(job);
+  if (job.status === 'requested' && job.swapOfId)
+    return { icon: 'repeat', text: t('dispatch.card.swapAsked', { range }), color: 'primary' };
   if (!stop || job.status === 'requested') return { text: range };
   const date = job.nextStopDate;
   if (date < today) return { text: t(`dispatch.card.${stop}Late`, { date }), color: 'danger' };

@@ -39,7 +39,7 @@ export const OrderCard = memo(function OrderCard({ job, onOpen, onBookAgain }) {
           </Text>
           {open && <Line icon="map-pin" text={job.address} />}
           <Row justify="space-between">
-            <Line icon="calendar" text={format.dayRange(job.dropDate, job.pickupDate)} />
+            <Line icon="calendar" text={format.stay(job)} />
             {job.totalCents > 0 && (
               <Text variant="label" style={WHOLE}>
                 {format.money(job.totalCents)}

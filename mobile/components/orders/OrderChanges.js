@@ -18,6 +18,8 @@ export function OrderChanges({ job, onSheet }) {
   const canCancel = movesFor(job, 'customer').length > 0;
   if (changes.length === 0 && !canCancel) return null;
 
+  const asked = job.pickupRequestedDate ? { context: 'again', date: job.pickupRequestedDate } : {};
+
   function cancelTerms() {
     if (job.status === 'requested' || job.prices.lateCancelFeeCents === 0) return t('orders.cancelFree');
     return t('orders.cancelTerms', {
@@ -32,9 +34,9 @@ export function OrderChanges({ job, onSheet }) {
         <MenuRow
           key={action}
           icon={icon}
-          title={t(`orders.change.${action}.title`)}
-          subtitle={t(`orders.change.${action}.hint`)}
-          aria-label={t(`orders.change.${action}.title`)}
+          title={t(`orders.change.${action}.title`, asked)}
+          subtitle={t(`orders.change.${action}.hint`, asked)}
+          aria-label={t(`orders.change.${action}.title`, asked)}
           onPress={() => onSheet(action)}
         />
       ))}

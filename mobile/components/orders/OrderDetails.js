@@ -2,7 +2,7 @@ import { poundsToTons } from '#domain/weight.js';
 import { useFormat } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { PinMap } from '../map';
-import { PriceLines } from '../payment';
+import { JobBill } from '../payment';
 import { Card, Divider, MenuRow, Pill, Section, Stack, Text, ValueRow } from '../ui';
 
 export function OrderPlace({ job }) {
@@ -30,29 +30,18 @@ export function OrderPlace({ job }) {
 export function OrderPrice({ job }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { quote, totalCents, paidCents, balanceCents, card } = job;
-  const changeCents = totalCents - quote.totalCents;
+  const { totalCents, paidCents, balanceCents, card } = job;
   return (
     <Section title={t('orders.price')}>
       <Card>
-        <PriceLines
-          quote={quote}
-          taxRatePct={job.prices.taxRatePct}
-          totalLabel={changeCents ? t('orders.asBooked') : undefined}
-        />
-        {changeCents !== 0 && (
-          <ValueRow
-            label={t(changeCents > 0 ? 'orders.extras' : 'orders.credits')}
-            value={money(changeCents)}
-          />
-        )}
+        <JobBill job={job} />
         <Divider />
         <ValueRow
           wordy
           label={t(`paymentState.${job.paymentState}`)}
           value={card ? t('payment.savedCard', card) : ''}
         />
-        {paidCents > 0 && paidCents !== quote.totalCents && (
+        {paidCents > 0 && paidCents !== totalCents && (
           <ValueRow label={t('orders.paid')} value={money(paidCents)} />
         )}
         {balanceCents > 0 && (

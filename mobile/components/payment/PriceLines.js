@@ -9,7 +9,7 @@ export function PriceLines({ quote, taxRatePct = quote.prices?.taxRatePct, total
   const { money } = useFormat();
   const { lines, subtotalCents, taxCents, totalCents } = quote;
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" testID="price-lines">
       {lines.map((line, index) => (
         <ValueRow key={index} label={line.label ?? lineLabel(t, line)} value={money(line.cents)} />
       ))}

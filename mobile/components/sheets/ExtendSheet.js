@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { nearestPickups } from '#domain/booking-dates.js';
 import { addDays, later } from '#domain/dates.js';
 import { useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
@@ -12,9 +13,16 @@ export function ExtendSheet({ job, onClose }) {
   const { t } = useTranslation();
   const { isStaff, business } = useSession();
   const [booked] = useState(job.pickupDate);
-  const [pickupDate, setPickupDate] = useState(later(addDays(booked, 1), business.today));
+  const [chosen, setChosen] = useState(null);
   const [waived, setWaived] = useState(false);
   const calendar = useRentalCalendar({ sizeId: job.sizeId, sizeLabel: job.sizeLabel, jobId: job.id, waived });
+  const soonest = {
+    dropDate: job.dropDate,
+    pickupDate: later(addDays(booked, 1), business.today),
+    after: booked,
+  };
+  const [workable = soonest] = calendar.data ? nearestPickups(soonest, calendar.data, 1) : [];
+  const pickupDate = chosen ?? workable.pickupDate;
 
   return (
     <ActionSheet
@@ -36,7 +44,7 @@ export function ExtendSheet({ job, onClose }) {
               value={{ dropDate: job.dropDate, pickupDate }}
               after={booked}
               serverRefusal={refusal?.field === 'pickupDate' ? refusal : undefined}
-              onChange={(dates) => setPickupDate(dates.pickupDate)}
+              onChange={(dates) => setChosen(dates.pickupDate)}
               onWaive={isStaff ? () => setWaived(true) : undefined}
             />
           )}

@@ -5,6 +5,7 @@ const byLink = (token, path = '') => ({ url: `/pay-links/${token}${path}`, token
 
 const payLinksApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getPayLinkExpiry: build.query({ query: (id) => `/jobs/${id}/pay-link`, keepUnusedDataFor: 0 }),
     createPayLink: build.mutation({ query: (id) => ({ url: `/jobs/${id}/pay-link`, method: 'POST' }) }),
     getPayLink: build.query({ query: (token) => byLink(token), providesTags: ['Job'] }),
     actOnPayLink: build.mutation({
@@ -27,4 +28,9 @@ const payLinksApi = api.injectEndpoints({
   }),
 });
 
-export const { useActOnPayLinkMutation, useCreatePayLinkMutation, useGetPayLinkQuery } = payLinksApi;
+export const {
+  useActOnPayLinkMutation,
+  useCreatePayLinkMutation,
+  useGetPayLinkExpiryQuery,
+  useGetPayLinkQuery,
+} = payLinksApi;

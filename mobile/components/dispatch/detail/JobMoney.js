@@ -1,31 +1,17 @@
 import { useFormat } from '../../../hooks';
 import { useTranslation } from '../../../localization/useTranslation';
-import { PriceLines } from '../../payment/PriceLines';
+import { JobBill } from '../../payment/JobBill';
 import { Card, Divider, Row, Section, Stack, Text, ValueRow } from '../../ui';
 
-/** The price as quoted, what has changed since, and each payment. */
+/** The bill as it stands, and each payment. */
 export function JobMoney({ job }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { quote, totalCents, paidCents, balanceCents, payments } = job;
-  const changeCents = totalCents - quote.totalCents;
+  const { paidCents, balanceCents, payments } = job;
   return (
     <Section title={t('dispatch.money.title')}>
       <Card>
-        <PriceLines
-          quote={quote}
-          taxRatePct={job.prices.taxRatePct}
-          totalLabel={changeCents ? t('dispatch.money.quoted') : undefined}
-        />
-        {changeCents !== 0 && (
-          <>
-            <ValueRow
-              label={t(changeCents > 0 ? 'dispatch.money.extras' : 'dispatch.money.credits')}
-              value={money(changeCents)}
-            />
-            <ValueRow strong label={t('dispatch.money.total')} value={money(totalCents)} />
-          </>
-        )}
+        <JobBill job={job} />
         <ValueRow label={t('dispatch.money.paid')} value={money(paidCents)} />
         {balanceCents !== 0 && (
           <ValueRow

@@ -39,7 +39,7 @@ export function AcceptSheet({ job, sheet, onRun }) {
       job={job}
       action="status"
       body={{ status: 'accepted', unpaid: failed }}
-      title={t('dispatch.accept.title')}
+      title={t(job.swapOf ? 'dispatch.accept.swapTitle' : 'dispatch.accept.title')}
       confirmLabel={confirmLabel}
       onDone={finish}
     >
@@ -48,6 +48,9 @@ export function AcceptSheet({ job, sheet, onRun }) {
         <Text>{format.dayRange(job.dropDate, job.pickupDate)}</Text>
         <Text color="quiet">{job.address}</Text>
       </Card>
+      {job.swapOf && (
+        <Notice icon="repeat" message={t('dispatch.accept.swapHint', { number: job.swapOf.number })} />
+      )}
       {job.pinFar && <Notice tone="warning" message={t('dispatch.alert.pin_far.detail')} />}
       {unpaid && (
         <Notice

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { later } from '#domain/dates.js';
-import { nextStop } from '#domain/job-status.js';
+import { stopKind } from '#domain/route.js';
 import { useLatest, useSession } from '../../../hooks';
 import { useTranslation } from '../../../localization/useTranslation';
 import { toast } from '../../../services/toast';
@@ -69,7 +69,7 @@ export function DriverSheet({ job, sheet }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const date = later(job.today, job.nextStopDate);
-  const stop = nextStop(job);
+  const stop = stopKind(job);
   const isMe = (driver) => driver.userId === user.id;
 
   const row = (driver) => ({
