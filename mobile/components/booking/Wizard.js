@@ -3,22 +3,30 @@ import { AccessibilityInfo, Animated, Keyboard } from 'react-native';
 import { useSession, useSpring } from '../../hooks';
 import { useBackAStep } from '../../hooks/booking/useBackAStep';
 import { useTranslation } from '../../localization/useTranslation';
-import { warmUp } from '../../services/prefetch';
 import { space } from '../../styles';
 import { Screen } from '../common';
-import { lazyComponent } from '../common/lazyComponent';
 import { AfterPaint, Button, IconButton, Sheet } from '../ui';
+import { AddressStep } from './AddressStep';
+import { CustomerStep } from './CustomerStep';
+import { DatesStep } from './DatesStep';
+import { InstructionsStep } from './InstructionsStep';
 import { PayStep } from './PayStep';
+import { PinStep } from './PinStep';
 import { Progress } from './Progress';
+import { QuoteStep } from './QuoteStep';
 import { SizeStep } from './SizeStep';
 import { StepFooter } from './StepFooter';
 import { WasteStep } from './WasteStep';
 
-// A booking link opens without the calendar and the map, which arrive while a size is chosen.
-const LaterStep = lazyComponent(() => import('./LaterStep'));
 const STEP_VIEWS = {
+  customer: CustomerStep,
   size: SizeStep,
   waste: WasteStep,
+  dates: DatesStep,
+  address: AddressStep,
+  pin: PinStep,
+  instructions: InstructionsStep,
+  quote: QuoteStep,
   pay: PayStep,
 };
 
@@ -29,12 +37,11 @@ export function Wizard({ flow, checkout }) {
   const [leaving, setLeaving] = useState(false);
   const page = useRef(null);
   const title = t(`booking.${step.name}.title`);
-  const StepView = STEP_VIEWS[step.name] ?? LaterStep;
+  const StepView = STEP_VIEWS[step.name];
   const back = checkout.busy ? () => {} : flow.back;
   const party = isStaff ? form.customer.name : business.name;
   const onLeave = useBackAStep(back);
 
-  useEffect(() => warmUp([LaterStep]), []);
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);

@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from '../../localization/useTranslation';
-import { toast } from '../../services/toast';
 import { makeStyles } from '../../styles';
 import { Button, FieldError, Icon, IconButton, Row, Stack, Text, Touchable } from '../ui';
+import { CameraScreen } from './CameraScreen';
 import { Photo } from './Photo';
-
-/** The camera's code stays out of the web's first download. Call this early where the signal may be lost. */
-export const loadCamera = () => import('./CameraScreen');
 
 /** Takes or picks a photo. `value` is null or `{uri}`, a shrunk JPEG on the phone. */
 export function PhotoField({ label, hint, value, onChange, error }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [camera, setCamera] = useState(null);
-  const openCamera = () => loadCamera().then(setCamera, () => toast.error(t('common.offline')));
+  const [shooting, setShooting] = useState(false);
+  const openCamera = () => setShooting(true);
 
   function take(photo) {
-    setCamera(null);
+    setShooting(false);
     onChange(photo);
   }
 
@@ -62,7 +59,7 @@ export function PhotoField({ label, hint, value, onChange, error }) {
         </Touchable>
       )}
       <FieldError message={error} />
-      {camera && <camera.CameraScreen title={label} onPhoto={take} onClose={() => setCamera(null)} />}
+      {shooting && <CameraScreen title={label} onPhoto={take} onClose={() => setShooting(false)} />}
     </Stack>
   );
 }

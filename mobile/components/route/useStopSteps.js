@@ -1,11 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { nextDriverMove } from '#domain/job-status.js';
 import { refusalText } from '#domain/refusal.js';
 import { useLatest, useSheet } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
-import { prefetch } from '../../services/prefetch';
 import { toast } from '../../services/toast';
-import { loadCamera } from '../photos/PhotoField';
 import { ConfirmSheet } from '../ui';
 import { useSaveChange } from './StopForm';
 import { DeliverySheet, FeeSheet, PickupSheet, ProblemSheet, WeighSheet } from './StopSheets';
@@ -52,8 +50,6 @@ const SHEETS = {
 export function useStopSteps(route, { onFinished } = {}) {
   const { sheet, show, close } = useSheet();
   const setOut = useSetOut();
-
-  useEffect(() => prefetch(loadCamera), []);
 
   const open = useLatest((name, job) => {
     function saved() {
