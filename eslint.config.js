@@ -35,6 +35,7 @@ export default defineConfig([
     rules: {
       ...tidy,
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      'import/named': 'error',
       'import/no-unresolved': ['error', { ignore: ['^#domain/'] }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layering }],
       'no-restricted-syntax': [
