@@ -61,10 +61,10 @@ function AlertRow({ kind, item, onAction }) {
   const fix = kind === 'overdue' && item.lateDays === 0 ? null : FIX[kind];
 
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Touchable haptic="select" onPress={() => onAction('open', job)} style={styles.words}>
         <Stack flex gap={1}>
-          <Text variant="label" numberOfLines={1}>{`#${item.number} · ${item.customerName}`}</Text>
+          <Text variant="label" numberOfLines={3}>{`#${item.number} · ${item.customerName}`}</Text>
           <Text variant="small" color="quiet" numberOfLines={4}>
             {alertText(t, kind, item)}
           </Text>
@@ -92,5 +92,13 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  // A button that would leave the words less than this goes on the next line.
+  words: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
 }));
