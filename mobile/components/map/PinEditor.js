@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { distanceMeters, headingDegrees } from '#domain/geo.js';
 import { isFarFrom, movePin } from '#domain/pin.js';
 import { useTranslation } from '../../localization/useTranslation';
@@ -25,6 +25,7 @@ const COUNTRY = [
   { lat: 49, lng: -67 },
 ];
 const ROUGH_FIX_METERS = 100;
+const LARGEST_TEXT_BESIDE_ARROWS = 1.1;
 
 /**
  * A pin to drag, tap, nudge or take from the device. The map opens on the first `pin`, so give the editor a new
@@ -36,6 +37,7 @@ export function PinEditor({ pin, onChange, centre, height = 250, canLocate = tru
   const { t } = useTranslation();
   const styles = useStyles();
   const google = useGoogleMap();
+  const besideArrows = useWindowDimensions().fontScale <= LARGEST_TEXT_BESIDE_ARROWS;
   const [start, setStart] = useState(pin);
   const [locating, setLocating] = useState(null);
   const move = (point) => onChange(movePin(pin, point, { onImagery: Boolean(google) }));
@@ -82,8 +84,8 @@ export function PinEditor({ pin, onChange, centre, height = 250, canLocate = tru
           />
         )}
       </MapSurface>
-      <Row gap="xs">
-        <Stack flex gap={2}>
+      <Row wrap={!besideArrows} gap="xs">
+        <Stack flex={besideArrows} gap={2} style={!besideArrows && styles.wholeLine}>
           <Text aria-live="polite" variant="label">
             {whereabouts}
           </Text>
@@ -121,6 +123,7 @@ function describeMove(t, start, pin) {
 
 const useStyles = makeStyles(({ space, radius, shadow }) => ({
   grow: { flexGrow: 1 },
+  wholeLine: { width: '100%', paddingBottom: space.xs },
   locate: {
     position: 'absolute',
     top: space.sm,
