@@ -1,4 +1,5 @@
 import { useFormat } from '../../hooks';
+import { breakEmails } from '../common/breakEmails';
 import { Photo } from '../photos';
 import { Card, Divider, Notice, Pill, Row, Stack, Text, ValueRow } from '../ui';
 
@@ -58,7 +59,7 @@ function Party({ heading, name, details }) {
       <Text variant="heading">{name}</Text>
       {details.map((detail) => (
         <Text key={detail} variant="small" color="quiet">
-          {detail}
+          {breakEmails(detail)}
         </Text>
       ))}
     </Stack>

@@ -21,13 +21,11 @@ export const ContainerCard = memo(function ContainerCard({ container, onOpen }) 
   return (
     <Card aria-label={[code, sizeLabel, stateLabel, where].join(', ')} onPress={() => onOpen(container.id)}>
       <Stack gap="xs">
-        <Row justify="space-between" align="flex-start">
-          <Stack flex>
-            <Text variant="heading">
-              {code}
-              <Text color="quiet">{`  ·  ${sizeLabel}`}</Text>
-            </Text>
-          </Stack>
+        <Row wrap gap="xs" justify="space-between" align="flex-start">
+          <Text variant="heading">
+            {code}
+            <Text color="quiet">{`  ·  ${sizeLabel}`}</Text>
+          </Text>
           <Pill label={stateLabel} {...STATE_LOOK[state]} />
         </Row>
         <Text variant="small" color="quiet" numberOfLines={2}>

@@ -1,11 +1,14 @@
 import { Children, Fragment, isValidElement, useId } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch, useWindowDimensions, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Divider, Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Larger text has no room for a long word between an icon and a switch.
+const LARGEST_TEXT_WITH_BOTH = 1.4;
 
 /** A card of MenuRows or ToggleRows, with a line between each two. */
 export function Menu({ children, style }) {
@@ -62,8 +65,9 @@ export function MenuRow({ icon, tone, title, subtitle, value, right, onPress, st
 }
 
 /** The whole row is the switch, so that it is easy to hit. */
-export function ToggleRow({ value, onChange, ...rest }) {
+export function ToggleRow({ icon, value, onChange, ...rest }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const toggle = (
     <View aria-hidden inert style={styles.untouchable}>
@@ -78,6 +82,7 @@ export function ToggleRow({ value, onChange, ...rest }) {
   return (
     <MenuRow
       role="switch"
+      icon={fontScale <= LARGEST_TEXT_WITH_BOTH && icon}
       aria-label={rest.title}
       aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
