@@ -21,7 +21,11 @@ export function DateTile({ label, day, min, active, faulty, disabled, onActivate
         onPress={onActivate}
         style={styles.tileText}
       >
-        <Text variant="caption" color={faulty ? 'danger' : active ? 'primary' : 'quiet'}>
+        <Text
+          variant="caption"
+          color={faulty ? 'danger' : active ? 'primary' : 'quiet'}
+          maxFontSizeMultiplier={1.3}
+        >
           {label}
         </Text>
         <Text variant="strong" color={day ? 'text' : 'quiet'} maxFontSizeMultiplier={1.3}>

@@ -39,7 +39,7 @@ export function MonthCalendar({ month, onMonth, first, last, today, range, descr
           disabled={Boolean(first) && month <= first}
           onPress={() => onMonth(previousMonth(month))}
         />
-        <Text aria-live="polite" variant="heading" style={styles.title}>
+        <Text aria-live="polite" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
         <IconButton

@@ -18,7 +18,13 @@ export function PinMap({ pin, stops, height = 170, ...rest }) {
     <MapSurface google={google} frame={frame} pin={pin} stops={stops} height={height} {...rest}>
       {pin && <ApproximatePill pin={pin} style={styles.approximate} />}
       {pin && !google && (
-        <Text selectable variant="caption" color="quiet" style={styles.coordinates}>
+        <Text
+          selectable
+          variant="caption"
+          color="quiet"
+          maxFontSizeMultiplier={1.3}
+          style={styles.coordinates}
+        >
           {`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`}
         </Text>
       )}

@@ -30,7 +30,7 @@ export default function ShareCodeScreen() {
           <Text variant="label" color="quiet">
             {t('auth.join.customer.code')}
           </Text>
-          <Text selectable variant="hero" style={styles.code}>
+          <Text selectable variant="hero" maxFontSizeMultiplier={1.3} style={styles.code}>
             {joinCode}
           </Text>
         </Stack>
