@@ -32,6 +32,8 @@ export function addFormats(i18n) {
   formatter.add('money', formatMoney);
   formatter.add('tons', (pounds) => String(poundsToTons(pounds)));
   formatter.add('thousands', groupThousands);
+  // For a name that ends a sentence: "Hauling Co." must not get a second full stop.
+  formatter.add('last', (name) => name?.replace(/\.$/, ''));
   for (const style of ['day', 'shortDay', 'date']) {
     formatter.add(style, (day, language) => formatDay(day, language, style));
   }

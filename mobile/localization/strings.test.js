@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { strings } from '.';
+import { i18n, strings } from '.';
 import { laterStrings } from './later';
 
 const APP = path.join(__dirname, '..');
@@ -29,6 +29,13 @@ test('a translation fills the same blanks as its original', () => {
     ([key, text]) => spanish.has(key) && String(blanksOf(text)) !== String(blanksOf(spanish.get(key))),
   );
   expect(differing).toEqual([]);
+});
+
+test.each([
+  ['Made-Up Hauling Co.', 'Check back soon, or contact Made-Up Hauling Co.'],
+  ['A.B. Hauling', 'Check back soon, or contact A.B. Hauling.'],
+])('a sentence that ends on %s has one full stop', (business, sentence) => {
+  expect(i18n.t('booking.size.noneHint', { business, lng: 'en' })).toBe(sentence);
 });
 
 test('every key that the code names exists', () => {
