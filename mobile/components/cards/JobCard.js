@@ -32,7 +32,7 @@ export const JobCard = memo(function JobCard({ job, today, collecting, onAction 
       <Touchable haptic="select" onPress={() => onAction('open', job)}>
         <Stack gap={6}>
           <Row justify="space-between">
-            <Text variant="caption" color="quiet" numberOfLines={2}>
+            <Text variant="caption" color="quiet" numberOfLines={3}>
               {`#${job.number} · ${job.sizeLabel} · ${job.wasteTypeName}`}
             </Text>
             <StatusPill status={job.status} />
@@ -95,4 +95,4 @@ function Fact({ icon, text, color }) {
 }
 
 // A total that would leave the name less than this goes on the next line.
-const NAME = { flexGrow: 1, flexBasis: '60%', paddingRight: space.ms };
+const NAME = { flexGrow: 1, flexBasis: '65%', paddingRight: space.ms };

@@ -50,10 +50,7 @@ function ItemRow({ kind, item, onPress }) {
   const { icon, price, details } = KINDS[kind];
   const standing = item.active
     ? { value: price(item) ? format.money(price(item)) : undefined }
-    : {
-        tone: 'neutral',
-        right: <Pill icon="slash" label={t('setup.pricing.off')} style={{ alignSelf: 'center' }} />,
-      };
+    : { tone: 'neutral', value: <Pill icon="slash" label={t('setup.pricing.off')} /> };
   return (
     <MenuRow
       icon={icon}

@@ -1,11 +1,10 @@
 import { useTranslation } from '../../localization/useTranslation';
 import { useListSizesQuery } from '../../store/endpoints/catalog';
-import { Chip, Field, Row } from '../ui';
+import { Chip, Field, FieldPair } from '../ui';
 import { ChipGroup, Suggestions, toggled } from './choices';
 import { ZipsField } from './ZipsField';
 
 const COMMON_YARDS = [10, 20, 30, 40];
-const HALF = { flex: 1, minWidth: 130 };
 
 const suggested = (t, key) => Object.values(t(`setup.${key}.suggestions`, { returnObjects: true }));
 
@@ -17,14 +16,14 @@ export function SizeFields({ form }) {
       <Field {...field('label')} />
       <Suggestions form={form} name="label" options={COMMON_YARDS.map((yards) => `${yards} yd`)} />
       <Field {...field('basePriceCents')} kind="money" hint={t('setup.size.baseHint')} />
-      <Row wrap gap="ms" align="flex-start">
-        <Field {...field('includedDays')} kind="integer" style={HALF} />
-        <Field {...field('extraDayCents')} kind="money" placeholder="0" style={HALF} />
-      </Row>
-      <Row wrap gap="ms" align="flex-start">
-        <Field {...field('includedTons')} kind="decimal" style={HALF} />
-        <Field {...field('overagePerTonCents')} kind="money" placeholder="0" style={HALF} />
-      </Row>
+      <FieldPair>
+        <Field {...field('includedDays')} kind="integer" />
+        <Field {...field('extraDayCents')} kind="money" placeholder="0" />
+      </FieldPair>
+      <FieldPair>
+        <Field {...field('includedTons')} kind="decimal" />
+        <Field {...field('overagePerTonCents')} kind="money" placeholder="0" />
+      </FieldPair>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from '../../localization/useTranslation';
 import { useSaveRulesMutation } from '../../store/endpoints/catalog';
 import { DateField } from '../calendar';
 import { FormSheet } from '../common/FormSheet';
-import { Button, Chip, Field, IconButton, Row, Stack } from '../ui';
+import { Button, Chip, Field, FieldPair, IconButton, Row, Stack } from '../ui';
 import { BookedOnClosedDays } from './BookedOnClosedDays';
 import { ChipGroup, toggled } from './choices';
 
@@ -37,18 +37,17 @@ export function WorkingDaysSheet({ rules, onClose }) {
         <>
           <OpenWeekdays form={form} />
           <BookedOnClosedDays rules={rules} closing={{ closedWeekdays: form.values.closedWeekdays }} />
-          <Row gap="ms" align="flex-start">
+          <FieldPair>
             {['dayStart', 'dayEnd'].map((name) => (
               <Field
                 key={name}
                 label={t(`setup.days.${name}`)}
                 autoCapitalize="none"
                 autoCorrect={false}
-                style={{ flex: 1 }}
                 {...form.field(name)}
               />
             ))}
-          </Row>
+          </FieldPair>
           <Holidays form={form} today={today} rules={rules} />
           <Field
             label={t('setup.days.maxStops')}

@@ -5,7 +5,7 @@ import { useTranslation } from '../../localization/useTranslation';
 import { useListZonesQuery } from '../../store/endpoints/catalog';
 import { useListDriversQuery } from '../../store/endpoints/people';
 import { DateField } from '../calendar';
-import { Button, Notice, Row, Sheet } from '../ui';
+import { Button, FieldPair, Notice, Sheet } from '../ui';
 import { ChipGroup } from './ChipGroup';
 
 /** Days from today. */
@@ -38,7 +38,6 @@ export function FilterSheet({ filters: { from, to, driverId, zoneId }, onApply, 
       value={values[name]}
       error={form.errorOf(name)}
       onChange={(day) => set(name, day)}
-      style={HALF}
     />
   );
   const oneOf = (name, options) => (
@@ -64,10 +63,10 @@ export function FilterSheet({ filters: { from, to, driverId, zoneId }, onApply, 
         )}
         onChange={chooseRange}
       />
-      <Row align="flex-start">
+      <FieldPair>
         {date('from')}
         {date('to')}
-      </Row>
+      </FieldPair>
       {oneOf(
         'driverId',
         (drivers.data ?? []).map(({ userId, name }) => ({ value: userId, label: name })),
@@ -80,5 +79,3 @@ export function FilterSheet({ filters: { from, to, driverId, zoneId }, onApply, 
     </Sheet>
   );
 }
-
-const HALF = { flex: 1 };

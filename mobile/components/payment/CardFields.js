@@ -1,11 +1,10 @@
 import { useRef } from 'react';
 import { isCardNumber } from '#domain/card.js';
 import { useTranslation } from '../../localization/useTranslation';
-import { Field, Notice, Row, Stack } from '../ui';
+import { Field, FieldPair, Notice, Stack } from '../ui';
 import { brandOf, formatCardNumber, formatCvc, formatExpiry } from '../../utils/cardText';
 
 const EXPIRY_FIELDS = ['expMonth', 'expYear'];
-const HALF = { flex: 1 };
 
 export function CardFields({ form }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export function CardFields({ form }) {
         maxFontSizeMultiplier={1.2}
         onChangeText={typeNumber}
       />
-      <Row gap="ms" align="flex-start">
+      <FieldPair>
         <Field
           ref={expiryInput}
           label={t('payment.expiry')}
@@ -52,7 +51,6 @@ export function CardFields({ form }) {
           value={form.values.expiry}
           error={expiryError}
           onChangeText={typeExpiry}
-          style={HALF}
         />
         <Field
           ref={cvcInput}
@@ -63,9 +61,8 @@ export function CardFields({ form }) {
           value={form.values.cvc}
           error={form.errorOf('cvc')}
           onChangeText={(typed) => form.set('cvc', formatCvc(typed))}
-          style={HALF}
         />
-      </Row>
+      </FieldPair>
       {!expiryError && <Notice tone="danger" message={form.error} />}
     </Stack>
   );

@@ -34,7 +34,7 @@ export function StopList({ stops, today, steps, onOpen }) {
                     {job.instructions}
                   </Text>
                 )}
-                <Text variant="small" color="quiet" numberOfLines={1} style={ABOVE_PILLS}>
+                <Text variant="small" color="quiet" numberOfLines={2} style={ABOVE_PILLS}>
                   {[`#${job.number}`, job.containerCode, job.customerName].filter(Boolean).join(' · ')}
                 </Text>
                 <StopPills job={job} today={today} />

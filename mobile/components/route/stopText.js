@@ -15,7 +15,9 @@ export function stopTitle(t, job) {
 }
 
 export const legText = (t, { meters, heading }) =>
-  t('driver.route.leg', { miles: miles(meters), heading: t(`driver.compass.${compassPoint(heading)}`) });
+  Number(miles(meters)) === 0
+    ? t('driver.route.nearby')
+    : t('driver.route.leg', { miles: miles(meters), heading: t(`driver.compass.${compassPoint(heading)}`) });
 
 /** What the map draws of stops in order. */
 export const mapStops = (stops) =>

@@ -6,6 +6,7 @@ export { Chip, Segmented } from './Chip';
 export { Choices } from './Choices';
 export { AfterPaint, Unhurried } from './Deferred';
 export { Field, FieldError } from './Field';
+export { FieldPair } from './FieldPair';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Divider, Row, Stack } from './Layout';
