@@ -111,7 +111,9 @@ export function nearestDates(
   return nearest((shift) => {
     const drop = addDays(wanted, shift);
     if (dropRefusal(drop, calendar)) return null;
-    return [0, 1, -1, 2, -2, 3, -3]
+    // Shorter first, since a longer rental may cost more.
+    return [0, -1, -2, -3, 1, 2, 3]
+      .filter((slack) => slack >= 0 || length + slack > 0)
       .map((slack) => ({ dropDate: drop, pickupDate: addDays(drop, length + slack) }))
       .find((dates) => !refusalOf(dates));
   }, count).sort(byDates);

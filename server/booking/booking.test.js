@@ -246,6 +246,14 @@ test('closed days and the cap on stops refuse a drop or a pickup', async (t) => 
   }
 });
 
+test('suggested dates step around a closed day without costing more', async (t) => {
+  const { owner, customer, bookingBody, day } = await openForBusiness(t);
+  await owner.patch('/rules', { holidays: [day(8)] });
+  const tooSoon = bookingBody({ dropDate: day(0), pickupDate: day(7) });
+  const [first] = (await customer.refused('POST', '/quotes', tooSoon)).details.suggestions;
+  assert.deepEqual(first, { dropDate: day(1), pickupDate: day(7) });
+});
+
 test("a zone's own tax rate applies, and an exempt customer pays none", async (t) => {
   const { owner, customer, book } = await openForBusiness(t);
   await owner.post('/zones', { name: 'Midland', zips: ['79703'], feeCents: 1000, taxRatePct: 6.35 });
