@@ -87,6 +87,34 @@ test('a delivery for a job cancelled meanwhile loses, but its photo reaches the 
   await expect(driver.getByText(/The office has been alerted/)).toBeHidden();
 });
 
+test('removing a driver who is on the road warns both sides of a delivery that was never sent', async ({
+  openApp,
+  hauler,
+}) => {
+  const job = await stopToday(hauler, 'en_route_drop');
+  const driver = await openThenLoseSignal(openApp, hauler, job);
+  await tap(driver, 'Delivered');
+  await takePhoto(driver, 'Delivery photo');
+  await tap(driver, 'Confirm delivery');
+  await expect(driver.getByText('1 change waiting to send')).toBeVisible();
+
+  const owner = await openApp(hauler.owner, 'drivers');
+  await tap(owner, /^Dana Driver/);
+  await tap(owner, 'Remove from the team');
+  await expect(owner.getByText("work done with no signal can't reach you")).toBeVisible();
+  await shoot(owner, 'remove-on-road');
+  await tap(owner, 'Remove');
+  await tap(owner, 'Home', 'tab');
+  await expect(owner.getByText('Stops to check')).toBeVisible();
+  await shoot(owner, 'unconfirmed');
+
+  await setOffline(driver, false);
+  await expect(driver.getByText('Some of your work never reached their office')).toBeVisible();
+  await shoot(driver, 'removed-unsent');
+  await tap(driver, 'Settings');
+  await expectPicture(driver.getByRole('button', { name: 'View: Delivery' }));
+});
+
 test('a swap is one stop, and its weight is billed to the old job', async ({ openApp, server, hauler }) => {
   const old = await stopToday(hauler, 'on_site', { pickupDate: hauler.day(1) });
   const booked = await hauler.customer.post(`/jobs/${old.id}/swap`, {

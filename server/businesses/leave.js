@@ -3,14 +3,18 @@ import { conflict } from '#domain/refusal.js';
 
 /** Refuses with `<cause>_open_job` or `<cause>_balance` while any of the jobs that `narrow` picks is unfinished. */
 export async function requireSettled({ db, business }, cause, narrow = (jobs) => jobs) {
-  const jobs = narrow(db.selectFrom('jobs').select('number').where('businessId', '=', business.id)).limit(1);
+  const jobs = narrow(
+    db.selectFrom('jobs').select(['number', 'stranded']).where('businessId', '=', business.id),
+  ).limit(1);
   const unfinished = {
     open_job: sql`("state" = 'open' or "stranded" = 1)`,
     balance: sql`"balanceCents" <> 0`,
   };
   for (const [kind, condition] of Object.entries(unfinished)) {
     const job = await jobs.where(condition).executeTakeFirst();
-    if (job) throw conflict(`${cause}_${kind}`, { params: { number: job.number, business: business.name } });
+    if (!job) continue;
+    const context = job.stranded ? 'stranded' : undefined;
+    throw conflict(`${cause}_${kind}`, { params: { number: job.number, business: business.name, context } });
   }
 }
 

@@ -14,6 +14,7 @@ const MOST_URGENT_FIRST = [
   'problem',
   'stranded',
   'conflict',
+  'unconfirmed',
   'at_risk',
   'overdue',
   'payment_failed',

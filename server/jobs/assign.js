@@ -1,4 +1,4 @@
-import { isOut, STEP_BACK, WITHOUT_DRIVER } from '#domain/job-status.js';
+import { isEnRoute, isOut, STEP_BACK, WITHOUT_DRIVER } from '#domain/job-status.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { notify } from '../notifications/notify.js';
 import { findCrewMember } from '../people/crew.js';
@@ -22,6 +22,8 @@ export async function unassignDriver(work, userId) {
     .execute();
   for (const { id } of rows) {
     const job = await openJob(work, id);
+    // They may have made the stop with no signal, and their phone can no longer say so.
+    if (isEnRoute(job)) raiseAlert(work, job, 'unconfirmed', job.driverName);
     takeDriverOff(work, job);
     raiseAlert(work, job, 'driver_removed', job.driverName);
     await notify(work, job, 'staff', 'driver_removed');

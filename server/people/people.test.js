@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { startServer } from '../testing/harness.js';
-import { createHauler } from '../testing/hauler.js';
+import { createHauler, uploadPhoto } from '../testing/hauler.js';
 
 const PHONE = '+15125550142';
 
@@ -111,6 +111,12 @@ test('a removed driver is locked out at once, and their jobs step back', async (
     const { status, driverId, alerts } = await owner.get(`/jobs/${job.id}`);
     assert.deepEqual([status, driverId, alerts.at(-1).kind], [after[job.status], null, 'driver_removed']);
   }
+  await owner.post(`/jobs/${jobs[1].id}/status`, { status: 'cancelled' });
+  const toCheck = (await owner.get('/home')).alerts.find(({ kind }) => kind === 'unconfirmed');
+  assert.deepEqual(
+    toCheck.items.map(({ jobId }) => jobId),
+    [jobs[1].id, jobs[3].id],
+  );
   assert.equal((await driver.refused('GET', '/jobs')).code, 'not_a_member');
   assert.equal((await driver.post('/join', { code: business.joinCode })).role, 'customer');
 });
@@ -146,6 +152,20 @@ test('deleting an account waits for open jobs and balances', async (context) => 
   assert.deepEqual(
     (await owner.get('/drivers')).items.map(({ role }) => role),
     ['owner'],
+  );
+});
+
+test('deletion waits for a dumpster that was left after cancelling, and says so', async (context) => {
+  const { customer, driver, book, takeTo, move } = await setUp(context);
+  const job = await takeTo(await book(), 'scheduled');
+  await move(customer, job, 'cancelled');
+  await driver.refused('POST', `/jobs/${job.id}/status`, {
+    status: 'on_site',
+    photoId: await uploadPhoto(driver),
+  });
+  assert.match(
+    (await customer.refused('DELETE', '/me')).message,
+    /has yet to take back the dumpster of job #1001/,
   );
 });
 

@@ -78,6 +78,7 @@ function RemoveQuestion({ person, onClose }) {
   const { t } = useTranslation();
   const [remove, { isLoading, error }] = useRemoveDriverMutation();
   const name = nameOf(person);
+  const effect = t('setup.drivers.removeEffect', { count: person.openJobs });
 
   async function confirm() {
     if ((await remove(person.userId)).error) return;
@@ -89,7 +90,7 @@ function RemoveQuestion({ person, onClose }) {
     <ConfirmSheet
       danger
       title={t('setup.drivers.removeQuestion', { name })}
-      message={t('setup.drivers.removeEffect', { count: person.openJobs })}
+      message={person.openJobs > 0 ? `${effect}\n\n${t('setup.drivers.removeUnsent')}` : effect}
       confirmLabel={t('setup.drivers.confirmRemove')}
       busy={isLoading}
       error={error?.message}

@@ -4,6 +4,7 @@ export const ALERT_LOOK = {
   problem: { icon: 'alert-triangle', tone: 'danger' },
   stranded: { icon: 'dumpster', tone: 'danger' },
   conflict: { icon: 'git-merge', tone: 'danger' },
+  unconfirmed: { icon: 'alert-circle', tone: 'danger' },
   at_risk: { icon: 'alert-octagon', tone: 'danger' },
   overdue: { icon: 'clock', tone: 'danger' },
   payment_failed: { icon: 'credit-card', tone: 'danger' },

@@ -8,6 +8,7 @@ import { Button, Card, MenuRow, Notice, Row, Stack } from '../../components/ui';
 import { useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { signOut } from '../../store/endpoints/session';
+import { selectUnsent } from '../../store/outbox/slice';
 import { selectLostBusiness } from '../../store/slices/session';
 
 const CHOICES = [
@@ -21,6 +22,7 @@ export default function WelcomeScreen({ navigation }) {
   const dispatch = useDispatch();
   const { user, business } = useSession();
   const lost = useSelector(selectLostBusiness);
+  const hasUnsent = useSelector(selectUnsent).length > 0;
   const [joiningAs, setJoiningAs] = useState(null);
   const choose = (role) => (role === 'owner' ? navigation.navigate('BusinessSetup') : setJoiningAs(role));
 
@@ -32,7 +34,11 @@ export default function WelcomeScreen({ navigation }) {
   return (
     <Screen {...heading}>
       {lost && !business && (
-        <Notice tone="warning" title={t('auth.lost.title', lost)} message={t('auth.lost.hint')} />
+        <Notice
+          tone="warning"
+          title={t('auth.lost.title', lost)}
+          message={t(hasUnsent ? 'auth.lost.unsent' : 'auth.lost.hint')}
+        />
       )}
       <Stack>
         {CHOICES.map(({ role, ...look }) => (
