@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { chooseAction, confirm } from './support/dispatch.js';
 import {
   allSent,
   expectPicture,
@@ -201,4 +202,23 @@ test("an owner who drives adds yesterday's weight in pounds", async ({ openApp, 
   await expect(owner.getByText('Loads to weigh')).toBeHidden();
   await allSent(owner);
   expect(await reload(hauler, job)).toMatchObject({ pounds: 5200 });
+});
+
+test('an overdue pickup that is not ready yet says so to the office and the driver', async ({
+  openApp,
+  server,
+  hauler,
+}) => {
+  const job = await stopToday(hauler, 'on_site');
+  await server.advance({ days: 12 });
+  const owner = await openApp(hauler.owner, `jobs/${job.id}`);
+  await chooseAction(owner, 'Request pickup');
+  await expect(owner.getByText('late days may be billed until the day it is ready')).toBeVisible();
+  await tap(owner, /^Tuesday, March 16/);
+  await shoot(owner, 'pickup-overdue');
+  await confirm(owner, /^Ready on/);
+
+  const driver = await openApp(hauler.driver, 'route');
+  await expect(stopCard(driver, job.address)).toContainText('Not ready until Tue, Mar 16');
+  await shoot(driver, 'not-ready');
 });

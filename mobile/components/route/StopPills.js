@@ -20,6 +20,13 @@ export function StopPills({ job, today }) {
           label={t('driver.stop.overdue', { date: job.nextStopDate })}
         />
       )}
+      {isOverdue(job, today) && job.pickupRequestedDate > today && (
+        <Pill
+          tone="warning"
+          icon="clock"
+          label={t('driver.stop.notReady', { date: job.pickupRequestedDate })}
+        />
+      )}
       {Boolean(job.problem) && (
         <Pill
           tone="danger"

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { lastPickupRequestDate, stopRefusal } from '#domain/booking-dates.js';
 import { eachDay } from '#domain/dates.js';
-import { useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { useGetOfferQuery } from '../../store/endpoints/booking';
 import { MonthCalendar } from '../calendar';
@@ -14,7 +13,6 @@ import { ActionSheet } from './ActionSheet';
 /** Asks for the container to be picked up as soon as it is ready. */
 export function PickupSheet({ job, onClose }) {
   const { t } = useTranslation();
-  const { isStaff } = useSession();
   const offer = useGetOfferQuery();
   const [chosen, setChosen] = useState(job.pickupRequestedDate);
   const today = offer.data?.today ?? job.today;
@@ -31,8 +29,8 @@ export function PickupSheet({ job, onClose }) {
       action="pickup-request"
       body={{ date }}
       fields={['date']}
-      title={t(isStaff ? 'sheets.pickup.staffTitle' : 'sheets.pickup.title')}
-      subtitle={t('sheets.pickup.hint')}
+      title={t('sheets.pickup.title')}
+      subtitle={t(job.pickupDate < today ? 'sheets.pickup.overdueHint' : 'sheets.pickup.hint')}
       confirmLabel={date ? t('sheets.pickup.confirm', { date }) : t('common.continue')}
       doneMessage={date && t('sheets.pickup.done', { date })}
       onClose={onClose}
