@@ -41,6 +41,7 @@ test('a refund is part or all of what was paid, and never more', async ({ hauler
   await fill(page, 'Reason', 'Goodwill');
   await confirm(page, 'Refund $400.00');
   await expectState(page, 'Refunded');
+  await expect(shown(page, /^Payment · Visa/)).toBeVisible();
   expect(await reload(hauler, job)).toMatchObject({ paidCents: 0, invoices: [{ state: 'void' }] });
 });
 
@@ -59,6 +60,20 @@ test('cancelling a job paid in cash leaves a refund to hand back and record', as
   await tap(page, 'Record refund');
   await confirm(page, 'Refund $433.00');
   await expectState(page, 'Refunded');
+});
+
+test('what is left after a part payment is on the first screen, with the pay link', async ({
+  hauler,
+  openApp,
+}) => {
+  const job = await hauler.takeTo(await phoneBooking(hauler), 'scheduled');
+  await hauler.owner.post(`/jobs/${job.id}/pay`, { method: 'check', amountCents: 10000 });
+  const page = await openApp(hauler.owner, `jobs/${job.id}`);
+  await expectState(page, 'Total $433.00');
+  await expect(shown(page, '$333.00 since Mon, Mar 1')).toBeInViewport();
+  await shoot(page, 'part-paid');
+  await tap(page, 'Share pay link');
+  await expect(sheetOf(page)).toContainText('/app/pay/');
 });
 
 test('cash entered by mistake is taken back, and is owed again on the same bill', async ({
@@ -193,6 +208,9 @@ test("fees are added from the list or by hand, and a driver's are approved or re
   await expectAccessible(page);
   await shoot(page, 'detail-fee');
   await tap(page, 'Reject');
+  await expect(sheetOf(page)).toContainText('Mattress · $40.00');
+  await shoot(page, 'reject-fee');
+  await confirm(page, 'Reject fee');
   await expect(shown(page, 'Fee to approve')).toHaveCount(0);
   await report();
   await tap(page, 'Approve');

@@ -10,6 +10,7 @@ import {
 import { freeCancelUntil } from '#domain/business-time.js';
 import { later } from '#domain/dates.js';
 import { hasLeftYard, isOut } from '#domain/job-status.js';
+import { pinOf } from '#domain/pin.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { requote } from '../billing/rebill.js';
 import { checkPin, recordWaiver } from '../booking/book.js';
@@ -121,7 +122,8 @@ export async function correctDetails(work, job, details) {
   if (details.contactPhone)
     await noteContactPhone(work, await findCustomer(work, job.customerId), details.contactPhone);
   checkPin(work, job);
-  recordEvent(work, job, 'details_changed');
+  const isPinOnly = hasNewPin && Object.keys(details).every((field) => field in pinOf(job));
+  recordEvent(work, job, 'details_changed', { params: isPinOnly && { context: 'pin' } });
   await notify(work, job, 'driver', 'stop_changed');
 }
 

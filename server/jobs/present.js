@@ -90,7 +90,7 @@ const INVOICE_FIELDS = words(
   'id jobId invoiceId number purpose subtotalCents taxCents totalCents state photoId issuedAt',
 );
 const PAYMENT_FIELDS = words(
-  'id jobId providerPaymentId kind state method amountCents taxCents brand last4 at',
+  'id jobId providerPaymentId kind state method amountCents taxCents brand last4 paidDate at',
 );
 const FEE_FIELDS = {
   staff: words('id label cents state note photoId at'),

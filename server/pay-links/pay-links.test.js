@@ -28,6 +28,7 @@ test('a caller moves the pin and pays through the link, and accepting charges th
   const { visitor, path, payment, job, reload, takeTo, owner, noticesFor } = await phoneBooking(context);
   const pin = { lat: 30.275, lng: -97.741, pinSource: 'device' };
   assert.deepEqual((await visitor.post(`${path}/pin`, pin)).pin, pin);
+  assert.equal((await reload(job)).events.at(-1).text, 'Pin moved');
   const paid = await visitor.post(`${path}/pay`, await payment());
 
   assert.deepEqual([paid.paymentState, paid.dueCents], ['authorized', 0]);

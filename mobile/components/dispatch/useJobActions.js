@@ -17,7 +17,6 @@ const SCREENS = {
 const AT_ONCE = {
   waiveNow: () => 'waive-late-days',
   resolve: ({ alert }) => `alerts/${alert.id}/resolve`,
-  rejectFee: ({ fee }) => `fees/${fee.id}`,
 };
 
 /**
@@ -41,7 +40,7 @@ export function useJobActions() {
       }
       close();
       if (SCREENS[name]) return navigation.navigate(...SCREENS[name](job));
-      const { error } = await send({ id: job.id, action: AT_ONCE[name](props), body: props?.body ?? {} });
+      const { error } = await send({ id: job.id, action: AT_ONCE[name](props), body: {} });
       if (error) toast.error(error.message);
       else toast.success(t(`dispatch.done.${name}`));
     },

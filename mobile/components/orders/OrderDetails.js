@@ -30,7 +30,8 @@ export function OrderPlace({ job }) {
 export function OrderPrice({ job }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { totalCents, paidCents, balanceCents, card } = job;
+  const { totalCents, paidCents, balanceCents, card, payments } = job;
+  const allByCard = payments.every(({ method, state }) => method === 'card' || state === 'void');
   return (
     <Section title={t('orders.price')}>
       <Card>
@@ -39,7 +40,7 @@ export function OrderPrice({ job }) {
         <ValueRow
           wordy
           label={t(`paymentState.${job.paymentState}`)}
-          value={card ? t('payment.savedCard', card) : ''}
+          value={card && allByCard ? t('payment.savedCard', card) : ''}
         />
         {paidCents > 0 && paidCents !== totalCents && (
           <ValueRow label={t('orders.paid')} value={money(paidCents)} />
@@ -47,9 +48,7 @@ export function OrderPrice({ job }) {
         {balanceCents > 0 && (
           <ValueRow label={t('sheets.money.owed')} value={money(balanceCents)} color="warning" />
         )}
-        {job.payments.some(({ test }) => test) && (
-          <Pill tone="warning" icon="info" label={t('payment.test')} />
-        )}
+        {payments.some(({ test }) => test) && <Pill tone="warning" icon="info" label={t('payment.test')} />}
       </Card>
     </Section>
   );

@@ -10,7 +10,10 @@ export function LinkReceipts({ receipts, onOpen }) {
   const { t } = useTranslation();
   if (receipts.length === 0) return null;
   return (
-    <Section title={t('booking.link.receipts', { count: receipts.length })}>
+    <Section
+      title={t('booking.link.receipts', { count: receipts.length })}
+      hint={t('booking.link.receiptsHint')}
+    >
       <Menu>
         {receipts.map((receipt) => (
           <DocumentRow key={receipt.number} document={receipt} onPress={() => onOpen(receipt.number)} />

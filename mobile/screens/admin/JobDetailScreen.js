@@ -40,6 +40,7 @@ export default function JobDetailScreen({ route }) {
               <StatusPill status={job.status} />
               <PaymentPill state={job.paymentState} />
               <Text variant="heading" style={AT_THE_END}>
+                <Text variant="small" color="quiet">{`${t('payment.total')} `}</Text>
                 {money(job.totalCents)}
               </Text>
             </Row>

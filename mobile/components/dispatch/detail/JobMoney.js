@@ -30,12 +30,14 @@ export function JobMoney({ job }) {
   );
 }
 
-function PaymentLine({ payment: { kind, state, method, brand, last4, test, amountCents, at } }) {
+function PaymentLine({ payment: { kind, state, method, brand, last4, test, amountCents, paidDate, at } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const refund = kind === 'refund';
   const source = last4 ? `${brand} •••• ${last4}` : t(`dispatch.method.${method}`);
-  const what = t(`dispatch.money.${refund ? 'refund' : 'payment'}.${state}`);
+  // A payment that was refunded still reads as a payment, since its refund has a line of its own.
+  const standing = state === 'refunded' && paidDate ? 'paid' : state;
+  const what = t(`dispatch.money.${refund ? 'refund' : 'payment'}.${standing}`);
   return (
     <Row align="flex-start" gap="ms">
       <Stack flex gap={0}>
@@ -44,7 +46,7 @@ function PaymentLine({ payment: { kind, state, method, brand, last4, test, amoun
           {[format.dateTime(at), test && t('dispatch.money.test')].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <Text variant="label" color={state === 'paid' ? 'text' : 'quiet'} style={state === 'void' && STRUCK}>
+      <Text variant="label" color={standing === 'paid' ? 'text' : 'quiet'} style={state === 'void' && STRUCK}>
         {format.money(refund ? -amountCents : amountCents)}
       </Text>
     </Row>

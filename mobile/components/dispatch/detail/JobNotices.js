@@ -56,7 +56,7 @@ export function JobNotices({ job, onAction }) {
             'fee_reported',
             alertText(t, 'fee_reported', fee),
             [
-              button('rejectFee', t('dispatch.fix.reject'), { fee, body: { approve: false } }),
+              button('rejectFee', t('dispatch.fix.reject'), { fee }),
               button('approveFee', t('dispatch.fix.approve'), { fee }),
             ],
             fee.photoId && <Photo id={fee.photoId} label={fee.label} />,
@@ -84,6 +84,16 @@ export function JobNotices({ job, onAction }) {
           alertText(t, 'overdue', { lateDays: job.lateDays, date: job.nextStopDate }),
           [offer('extend'), isOffered(job, 'waive') && button('waiveNow', t('dispatch.action.waive'))],
         )}
+      {job.paymentState !== 'processing' &&
+        job.balanceCents > 0 &&
+        notice(
+          'owed',
+          'balance_due',
+          alertText(t, 'balance_due', { cents: job.balanceCents, date: job.balanceSince }),
+          [offer('payLink')],
+        )}
+      {job.paymentState === 'refund_due' &&
+        notice('owedBack', 'refund_due', alertText(t, 'refund_due', { cents: -job.balanceCents }), [])}
       {Boolean(job.declineReason) && (
         <Notice tone="neutral" title={t(`status.${job.status}`)} message={job.declineReason} />
       )}

@@ -83,6 +83,25 @@ export function ApproveFeeSheet({ job, sheet, fee }) {
   );
 }
 
+export function RejectFeeSheet({ job, sheet, fee }) {
+  const { t } = useTranslation();
+  return (
+    <ActionSheet
+      {...sheet}
+      danger
+      job={job}
+      action={`fees/${fee.id}`}
+      body={{ approve: false }}
+      schema={feeDecision}
+      title={t('dispatch.fee.rejectTitle')}
+      confirmLabel={t('dispatch.fee.reject')}
+      doneMessage={t('dispatch.fee.rejected')}
+    >
+      <Text variant="strong">{t('dispatch.alert.fee_reported.detail', fee)}</Text>
+    </ActionSheet>
+  );
+}
+
 /** Adds, corrects or confirms the load's weight. Seeing its price here is the confirmation that a heavy one needs. */
 export function WeightSheet({ job, sheet }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { CancelSheet, ExtendSheet, PaySheet, PickupSheet, SwapSheet } from '../.
 import { ActionMenu } from './ActionMenu';
 import { AcceptSheet, DeclineSheet } from './AnswerSheets';
 import { ContainerSheet, DriverSheet } from './AssignSheets';
-import { ApproveFeeSheet, FeeSheet, WaiveSheet, WeightSheet } from './ChargeSheets';
+import { ApproveFeeSheet, FeeSheet, RejectFeeSheet, WaiveSheet, WeightSheet } from './ChargeSheets';
 import { DetailsSheet } from './DetailsSheet';
 import { MistakeSheet } from './MistakeSheet';
 import { DiscountSheet, PaymentSheet, RefundSheet } from './MoneySheets';
@@ -33,6 +33,7 @@ const SHEETS = {
   discount: DiscountSheet,
   fee: FeeSheet,
   approveFee: ApproveFeeSheet,
+  rejectFee: RejectFeeSheet,
   weight: WeightSheet,
   waive: WaiveSheet,
 };
