@@ -1,10 +1,14 @@
 import { useContext, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
+import { useLatest } from '../../hooks';
 import { makeStyles } from '../../styles';
 import { SkeletonCards } from '../ui';
 import { PageBottomInset } from './pageInsets';
 import { ErrorState, QueryState } from './States';
 import { usePullToRefresh } from './usePullToRefresh';
+
+// onEndReached waits until the last row is drawn, which is too late for a fast scroll.
+const ROWS_LOADED_AHEAD = 35;
 
 const itemsOf = (data) => data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [];
 
@@ -20,6 +24,10 @@ export function List({ query, items, header, empty = null, ...rest }) {
   const data = query.isError ? query.currentData : query.data;
   const loaded = useMemo(() => itemsOf(data), [data]);
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const rows = items ?? loaded;
+  const loadAhead = useLatest(({ viewableItems }) => {
+    if (!query.isError && viewableItems.at(-1)?.index >= rows.length - ROWS_LOADED_AHEAD) loadMore();
+  });
 
   let footer = null;
   if (query.isFetchingNextPage) footer = <SkeletonCards count={1} />;
@@ -27,7 +35,7 @@ export function List({ query, items, header, empty = null, ...rest }) {
 
   return (
     <FlatList
-      data={items ?? loaded}
+      data={rows}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
         <View>
@@ -37,12 +45,12 @@ export function List({ query, items, header, empty = null, ...rest }) {
       ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
       ItemSeparatorComponent={Gap}
       onEndReached={query.isError ? undefined : loadMore}
-      onEndReachedThreshold={3}
+      onViewableItemsChanged={loadAhead}
       initialNumToRender={4}
-      // Short batches leave room for taps, and few rows make a screen cheap to come back to.
-      maxToRenderPerBatch={3}
+      // Fewer rows than these fall behind a fast scroll, and more make every frame slower.
+      maxToRenderPerBatch={6}
       updateCellsBatchingPeriod={16}
-      windowSize={6}
+      windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       refreshControl={usePullToRefresh(query.refetch)}
