@@ -80,8 +80,10 @@ test('a token that the server has ended returns to sign-in', async ({ openApp, s
   const page = await openApp(person);
   await expect(heading(page, 'Welcome, Pat')).toBeVisible();
 
+  // Closed meanwhile, or a request still under way could meet the 401 first.
+  await page.goto('about:blank');
   await person.post('/auth/sign-out');
-  await page.reload();
+  await page.goto('/app/');
 
   await expect(page.getByText('You were signed out.')).toBeVisible();
 });
