@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { conflict } from '#domain/refusal.js';
+import { HOLDING } from '../jobs/queries.js';
 
 /** Refuses with `<cause>_open_job` or `<cause>_balance` while any of the jobs that `narrow` picks is unfinished. */
 export async function requireSettled({ db, business }, cause, narrow = (jobs) => jobs) {
@@ -7,7 +8,7 @@ export async function requireSettled({ db, business }, cause, narrow = (jobs) =>
     db.selectFrom('jobs').select(['number', 'stranded']).where('businessId', '=', business.id),
   ).limit(1);
   const unfinished = {
-    open_job: sql`("state" = 'open' or "stranded" = 1)`,
+    open_job: HOLDING,
     balance: sql`"balanceCents" <> 0`,
   };
   for (const [kind, condition] of Object.entries(unfinished)) {

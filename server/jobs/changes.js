@@ -117,7 +117,7 @@ async function moveToZip(work, job, address, hasNewPin) {
 export async function correctDetails(work, job, details) {
   const hasNewPin = details.lat !== undefined;
   Object.assign(job, hasNewPin && { pinSource: 'plain_map' }, details);
-  if (details.address && (await zipOf(details.address)) !== job.zip)
+  if (details.address && zipOf(details.address) !== job.zip)
     await moveToZip(work, job, details.address, hasNewPin);
   if (details.contactPhone)
     await noteContactPhone(work, await findCustomer(work, job.customerId), details.contactPhone);
