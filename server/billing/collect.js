@@ -74,11 +74,18 @@ export function markMoved(work, job, payment) {
   Object.assign(payment, { state: 'paid', step: null, paidDate: work.today, at: work.now, receiptNumber });
 }
 
+function applyToInvoices(job, payment) {
+  const paidBefore = job.invoices.map(({ paidCents }) => paidCents);
+  payment.invoiceId ??= job.invoices.find((one) => !one.invoiceId && one.state === 'issued')?.id ?? null;
+  spreadPayments(job, payment.invoiceId);
+  const paidInto = job.invoices.filter(({ paidCents }, index) => paidCents > paidBefore[index]);
+  if (paidInto.length > 1) payment.invoiceNumbers = paidInto.map(({ number }) => number).join(', ');
+}
+
 /** Books money that has arrived, with its share of the tax, and sends its receipt. */
 export async function receive(work, job, payment) {
   markMoved(work, job, payment);
-  payment.invoiceId ??= job.invoices.find((one) => !one.invoiceId && one.state === 'issued')?.id ?? null;
-  spreadPayments(job, payment.invoiceId);
+  applyToInvoices(job, payment);
   payment.taxCents = clamp(unrecordedTax(job), 0, payment.amountCents);
   recordEvent(work, job, 'paid', { params: { cents: payment.amountCents, context: payment.method } });
   await queueDocumentMail(work, job, { paymentId: payment.id });

@@ -1,16 +1,16 @@
+import { zipOf } from '#domain/address.js';
 import { datesRefusal, nearestDates } from '#domain/booking-dates.js';
 import { freeCancelUntil } from '#domain/business-time.js';
 import { pricesFor, quoteRental, wasteFitsSize } from '#domain/quote.js';
 import { Refusal } from '#domain/refusal.js';
 import { zoneForZip } from '../catalog/queries.js';
 import { isTaxExempt } from '../customers/records.js';
-import { zipOf } from '../geocode/zips.js';
 import { calendarFor, enforceDates } from './calendar.js';
 import { loadHolds } from './holds.js';
 import { feeListOf, loadActiveCatalog, termsVersion } from './offer.js';
 
 export async function locate(scope, address) {
-  const zip = await zipOf(address);
+  const zip = zipOf(address);
   if (!zip) throw new Refusal('zip_missing', { field: 'address' });
   const zone = await zoneForZip(scope, zip);
   if (!zone) throw new Refusal('zip_not_served', { field: 'address', params: { zip } });

@@ -65,12 +65,11 @@ function receiptStamp(t, payment) {
 }
 
 function describeReceipt(t, job, payment) {
-  const { amountCents, taxCents, method, brand, last4 } = payment;
+  const { amountCents, taxCents, method, brand, last4, invoiceNumbers } = payment;
   const context = last4 ? undefined : 'unnamed';
   const refunded = job.payments.find(({ id }) => id === payment.refundOfId);
   const invoice = job.invoices.find(({ id }) => id === payment.invoiceId) ?? job.invoices[0];
-  // One payment can settle several invoices, and then names none.
-  const isForInvoice = Boolean(payment.invoiceId) && amountCents <= invoice.totalCents;
+  const isForInvoice = Boolean(payment.invoiceId) && !invoiceNumbers && amountCents <= invoice.totalCents;
   const isWhole = isForInvoice && invoice.totalCents === amountCents;
   const sums = isWhole
     ? invoice
@@ -91,6 +90,7 @@ function describeReceipt(t, job, payment) {
     facts: [
       fact(t, refunded ? 'refundedTo' : 'paidBy', say(t, `method.${method}`, { brand, last4, context })),
       isForInvoice && fact(t, 'invoice', invoice.number),
+      invoiceNumbers && fact(t, 'invoices', invoiceNumbers),
       refunded && fact(t, 'receipt', receiptNumber(job, refunded)),
     ],
     lines: isWhole ? presentLines(JSON.parse(invoice.lines), t) : [lump],

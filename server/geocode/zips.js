@@ -3,8 +3,6 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { LRUCache } from 'lru-cache';
 
-export { zipOf } from '#domain/address.js';
-
 const PRINTER = path.join(import.meta.dirname, 'print-zips.js');
 const UNKNOWN = { centre: null, town: null };
 

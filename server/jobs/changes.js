@@ -1,4 +1,5 @@
 // Changes to what was booked. Each is checked like a booking, then quoted again at the job's own prices.
+import { zipOf } from '#domain/address.js';
 import {
   datesRefusal,
   lastPickupRequestDate,
@@ -18,7 +19,7 @@ import { calendarFor, enforceDates } from '../booking/calendar.js';
 import { loadHolds } from '../booking/holds.js';
 import { locate } from '../booking/price.js';
 import { findCustomer, noteContactPhone } from '../customers/records.js';
-import { zipCentre, zipOf } from '../geocode/zips.js';
+import { zipCentre } from '../geocode/zips.js';
 import { notify } from '../notifications/notify.js';
 import { reserveContainer } from './reservations.js';
 import { openJob } from './store.js';
