@@ -1,4 +1,5 @@
 // The order of the booking, and what each step needs. `form` is a draft with its defaults filled in.
+import { lruMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { hasWords } from '#domain/address.js';
 import { formatPhone } from '#domain/contact.js';
@@ -9,10 +10,17 @@ import { because, check, phone } from '#domain/schemas/common.js';
 
 const street = address.refine(hasWords, because('street_missing'));
 
-export const customerOf = ({ customer: { id, name, phone: typedPhone, email } }) =>
+const customerOf = ({ id, name, phone: typedPhone, email }) =>
   id ? { id } : { name, phone: typedPhone, email: email.trim() || undefined };
 
-const faultsIn = (shape, input) => check(z.object(shape), input).faults;
+/** Every redraw asks which steps are done, and reading a phone number is slow, so the last answer is kept. */
+function faultsIn(shape) {
+  const schema = z.object(shape);
+  const isSame = (one, other) => Object.keys(shape).every((field) => one[field] === other[field]);
+  return lruMemoize((input) => check(schema, input).faults, isSame);
+}
+
+const customerFaults = faultsIn({ customer: z.preprocess(customerOf, newCustomer) });
 const unless = (given, field, code) => (given ? undefined : [{ field, code }]);
 
 /** `fields` are those that a refusal can name. `faults(form)` says what still keeps the step from being done. */
@@ -21,8 +29,7 @@ const STEPS = [
     name: 'customer',
     staffOnly: true,
     fields: ['customer'],
-    faults: (form) =>
-      form.customer.id ? undefined : faultsIn({ customer: newCustomer }, { customer: customerOf(form) }),
+    faults: (form) => (form.customer.id ? undefined : customerFaults(form)),
   },
   { name: 'size', fields: ['sizeId'], faults: (form) => unless(form.size, 'sizeId', 'size_needed') },
   {
@@ -38,7 +45,7 @@ const STEPS = [
   {
     name: 'address',
     fields: ['address'],
-    faults: (form) => faultsIn({ address: street }, form),
+    faults: faultsIn({ address: street }),
     isSettled: (form) => form.pinnedAddress === form.address,
   },
   {
@@ -51,7 +58,7 @@ const STEPS = [
   {
     name: 'instructions',
     fields: ['instructions', 'contactPhone'],
-    faults: (form) => faultsIn({ instructions, contactPhone: phone }, form),
+    faults: faultsIn({ instructions, contactPhone: phone }),
   },
   { name: 'quote', fields: [], isSettled: (form) => form.agreed },
   { name: 'pay', fields: [] },
@@ -96,7 +103,7 @@ export const quoteRequestOf = (form, isStaff) => ({
   dropDate: form.dropDate,
   pickupDate: form.pickupDate,
   address: form.address,
-  ...(isStaff && { customer: customerOf(form), waiveRules: form.waiveRules }),
+  ...(isStaff && { customer: customerOf(form.customer), waiveRules: form.waiveRules }),
 });
 
 export const bookingRequestOf = (form, isStaff) => ({
