@@ -11,7 +11,7 @@ export const isClosedOn = ({ closedWeekdays, holidays }, date) =>
   closedWeekdays.includes(weekdayOf(date)) || holidays.includes(date);
 
 /** Why no truck can come on this day, or null. */
-export function stopRefusal(date, field, { rules, fullDays, waived }) {
+function stopRefusal(date, field, { rules, fullDays, waived }) {
   if (waived) return null;
   if (isClosedOn(rules, date)) {
     return ownRule('day_closed', field, { date });
@@ -72,6 +72,16 @@ const OVERDUE_PICKUP_DAYS = 7;
 /** The last day that a pickup can be asked for. */
 export const lastPickupRequestDate = ({ pickupDate }, today) =>
   pickupDate < today ? addDays(today, OVERDUE_PICKUP_DAYS) : pickupDate;
+
+/** Why a job on site can't be picked up on this day, or null. Its booked day always stands. */
+export function pickupRequestRefusal(date, job, calendar) {
+  const field = 'date';
+  const { today } = calendar;
+  if (date < today) return new Refusal('date_past', { field, params: { date: today } });
+  const latest = lastPickupRequestDate(job, today);
+  if (date > latest) return new Refusal('pickup_too_late', { field, params: { date: latest } });
+  return date === job.pickupDate ? null : stopRefusal(date, field, calendar);
+}
 
 export const datesRefusal = (dates, calendar) =>
   dropRefusal(dates.dropDate, calendar) ?? pickupRefusal(dates, calendar);

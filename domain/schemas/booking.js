@@ -68,7 +68,7 @@ export const card = z.object({
 const MAX_AVAILABILITY_DAYS = 1500;
 
 export const availabilityQuery = z
-  .object({ sizeId: id, from: day, to: day, jobId: id.optional() })
+  .object({ sizeId: id, from: day, to: day, jobId: id.optional(), swapOfId: id.optional() })
   .refine(...inOrder)
   .refine(
     ({ from, to }) => !(daysBetween(from, to) > MAX_AVAILABILITY_DAYS),

@@ -73,7 +73,7 @@ export const actionBodies = {
   reschedule: z.object({ dropDate: day, pickupDate: day, waiveRules }),
   extend: z.object({ pickupDate: day, waiveRules }),
   swap: z.object({ date: day, pickupDate: day, sizeId: id.optional(), cardToken: id.optional(), waiveRules }),
-  'pickup-request': z.object({ date: day }),
+  'pickup-request': z.object({ date: day, waiveRules }),
   pay: z
     .object({ cardToken: id, method: z.enum(['cash', 'check']), amountCents: amount })
     .partial()

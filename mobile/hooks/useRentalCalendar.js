@@ -6,25 +6,26 @@ const MOST_DAYS_AHEAD = 1400;
 
 /**
  * Loads the `calendar` that domain/booking-dates.js judges dates by. Gives it as `data`, for a QueryState.
- * @param jobId leaves out that job's own hold
+ * @param jobId leaves out that job's own hold and stops
+ * @param swapOfId leaves out that job's stops
  * @param waived staff have set their own rules aside
  */
-export function useRentalCalendar({ sizeId, sizeLabel, jobId, waived = false }) {
+export function useRentalCalendar({ sizeId, sizeLabel, jobId, swapOfId, waived = false }) {
   const offerQuery = useGetOfferQuery();
   const offer = offerQuery.data;
   const to =
     offer &&
     earlier(addDays(offer.lastDropDate, offer.rules.maxRentalDays), addDays(offer.today, MOST_DAYS_AHEAD));
   const freeQuery = useGetAvailabilityQuery(
-    { sizeId, jobId, from: offer?.today, to },
+    { sizeId, jobId, swapOfId, from: offer?.today, to },
     { skip: !offer || !sizeId },
   );
-  const free = freeQuery.currentData;
+  const { free, busyDays } = freeQuery.currentData ?? {};
 
   const data = useMemo(
     // Past the days that were loaded, the server is the judge.
-    () => free && { ...offer, sizeLabel, waived, lastDay: to, freeOn: (day) => free[day] ?? 1 },
-    [free, offer, sizeLabel, to, waived],
+    () => free && { ...offer, ...busyDays, sizeLabel, waived, lastDay: to, freeOn: (day) => free[day] ?? 1 },
+    [busyDays, free, offer, sizeLabel, to, waived],
   );
   const { error, isFetching, refetch } = offer ? freeQuery : offerQuery;
   return { data, currentData: data, error, isFetching, refetch };

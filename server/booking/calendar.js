@@ -4,30 +4,36 @@ import { addDays, earlier } from '#domain/dates.js';
 import { isStaff } from '#domain/roles.js';
 import { rulesOf } from '../platform/business.js';
 
-function busyDays(jobs, maxStopsPerDay) {
+function countStops(jobs) {
   const stops = new Map();
-  // A swap's drop is the old job's pickup, so the two count as one stop.
-  const daysOf = (job) =>
-    job.swapDate ? [job.dropDate] : [job.dropDate, earlier(job.pickupDate, job.pickupRequestedDate)];
-  for (const day of maxStopsPerDay ? jobs.flatMap(daysOf) : []) stops.set(day, (stops.get(day) ?? 0) + 1);
-  const daysWith = (test) => [...stops.keys()].filter((day) => test(stops.get(day))).sort();
-  return {
-    fullDays: daysWith((count) => count >= maxStopsPerDay),
-    lastStopDays: daysWith((count) => count === maxStopsPerDay - 1),
-  };
+  for (const job of jobs) {
+    // A swap's drop is the old job's pickup, so the two count as one stop.
+    const pickups = job.swapDate ? [] : [earlier(job.pickupDate, job.pickupRequestedDate)];
+    for (const day of [job.deliveredDate ?? job.dropDate, ...pickups])
+      stops.set(day, (stops.get(day) ?? 0) + 1);
+  }
+  return stops;
+}
+
+/** The days at the cap on stops, and those one short of it. The job that is being changed may keep its own stops. */
+export function busyDays({ business: { maxStopsPerDay } }, holds, jobId) {
+  const counted = maxStopsPerDay ? holds.jobs : [];
+  const stops = countStops(counted);
+  const own = countStops(counted.filter(({ id }) => id === jobId));
+  const roomOn = (day) => Math.max(0, maxStopsPerDay - stops.get(day)) + (own.get(day) ?? 0);
+  const daysWith = (room) => [...stops.keys()].filter((day) => roomOn(day) === room).sort();
+  return { fullDays: daysWith(0), lastStopDays: daysWith(1) };
 }
 
 /** The part of a calendar (domain/booking-dates.js) that is the same for every size. */
-export function businessCalendar({ business, now, today }, holds, exceptJobId) {
+export function businessCalendar(scope, holds, jobId) {
+  const { business, now, today } = scope;
   return {
     today,
     firstDropDate: firstDropDate(business, now),
     lastDropDate: addDays(today, business.bookingWindowDays),
     rules: rulesOf(business),
-    ...busyDays(
-      holds.jobs.filter(({ id }) => id !== exceptJobId),
-      business.maxStopsPerDay,
-    ),
+    ...busyDays(scope, holds, jobId),
   };
 }
 
@@ -47,12 +53,12 @@ export const calendarFor = (scope, holds, { sizeId, sizeLabel, job, waiveRules }
 });
 
 /**
- * Throws what `judge(calendar)` refuses, with the dates that `suggest(calendar)` offers instead.
+ * Throws what `judge(calendar)` refuses, with any dates that `suggest(calendar)` offers instead.
  * Gives the code of the rule that a waiver let past, if any.
  */
 export function enforceDates(calendar, judge, suggest) {
   const refusal = judge(calendar);
   if (!refusal) return calendar.waived ? judge({ ...calendar, waived: false })?.code : undefined;
-  refusal.details = { ...refusal.details, suggestions: suggest({ ...calendar, waived: false }) };
+  if (suggest) refusal.details = { ...refusal.details, suggestions: suggest({ ...calendar, waived: false }) };
   throw refusal;
 }

@@ -19,7 +19,7 @@ const holders = (db) =>
   db
     .selectFrom('jobs')
     .select(['id', 'number', 'customerName', 'sizeId', 'containerId', 'status', 'stranded'])
-    .select(['dropDate', 'pickupDate', 'pickupRequestedDate', 'swapDate'])
+    .select(['dropDate', 'pickupDate', 'pickupRequestedDate', 'deliveredDate', 'swapDate'])
     .where(HOLDING);
 
 const selectHolders = bySize(holders);

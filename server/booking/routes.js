@@ -6,18 +6,25 @@ import { actionQuery } from '#domain/schemas/jobs.js';
 import { requireVisibleJob } from '../jobs/queries.js';
 import { replyWithJob } from '../jobs/reply.js';
 import { bookJob, quoteFor } from './book.js';
-import { freeFor } from './calendar.js';
+import { busyDays, freeFor } from './calendar.js';
 import { loadHolds } from './holds.js';
 import { loadOffer } from './offer.js';
 
 const config = { access: [...STAFF, 'customer'] };
 
-async function availability(scope, { sizeId, from, to, jobId }) {
+async function availability(scope, { sizeId, from, to, jobId, swapOfId }) {
   const sizes = scope.db.selectFrom('sizes').select('id').where('businessId', '=', scope.business.id);
   if (!(await sizes.where('id', '=', sizeId).executeTakeFirst())) throw notFound();
   const job = jobId && (await requireVisibleJob(scope, jobId));
-  const freeOn = freeFor(scope, await loadHolds(scope, sizeId), sizeId, job);
-  return { items: eachDay(from, to).map((date) => ({ date, free: freeOn(date) })), nextCursor: null };
+  // A swap takes over a job's pickup, but not its container.
+  const changing = swapOfId ? await requireVisibleJob(scope, swapOfId) : job;
+  const holds = await loadHolds(scope, sizeId);
+  const freeOn = freeFor(scope, holds, sizeId, job);
+  return {
+    items: eachDay(from, to).map((date) => ({ date, free: freeOn(date) })),
+    nextCursor: null,
+    ...(changing && busyDays(scope, holds, changing.id)),
+  };
 }
 
 export default async function bookingRoutes(app) {

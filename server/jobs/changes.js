@@ -2,11 +2,10 @@
 import { zipOf } from '#domain/address.js';
 import {
   datesRefusal,
-  lastPickupRequestDate,
   nearestDates,
   nearestPickups,
   pickupRefusal,
-  stopRefusal,
+  pickupRequestRefusal,
 } from '#domain/booking-dates.js';
 import { freeCancelUntil } from '#domain/business-time.js';
 import { later } from '#domain/dates.js';
@@ -85,21 +84,16 @@ export async function extendJob(work, job, { pickupDate, waiveRules }) {
   );
 }
 
-export async function requestPickup(work, job, { date }) {
+export async function requestPickup(work, job, { date, waiveRules }) {
   const { today } = work;
-  const field = 'date';
-  if (date < today) throw new Refusal('date_past', { field, params: { date: today } });
-  const latest = lastPickupRequestDate(job, today);
-  if (date > latest) throw new Refusal('pickup_too_late', { field, params: { date: latest } });
-  const refusal =
-    date !== job.pickupDate &&
-    stopRefusal(date, field, ownCalendar(work, await loadHolds(work, job.sizeId), job, true));
-  if (refusal) throw refusal;
+  const calendar = ownCalendar(work, await loadHolds(work, job.sizeId), job, waiveRules);
+  const waivedRule = enforceDates(calendar, (within) => pickupRequestRefusal(date, job, within));
 
   // Asking again for a later day doesn't undo the delay that the hauler has already caused.
   const wasMissed = job.pickupRequestedDate && later(job.pickupRequestedDate, job.pickupDate) < today;
   if (!wasMissed) Object.assign(job, { pickupRequestedDate: date, stopOrder: null });
   recordEvent(work, job, 'pickup_requested', { params: { date } });
+  recordWaiver(work, job, waivedRule);
   for (const audience of ['staff', 'driver']) await notify(work, job, audience, 'pickup_requested', { date });
 }
 

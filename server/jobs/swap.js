@@ -4,7 +4,7 @@ import { addDays } from '#domain/dates.js';
 import { isStaff } from '#domain/roles.js';
 import { findCard, findUsableCard } from '../billing/cards.js';
 import { placeJob } from '../booking/book.js';
-import { businessCalendar, enforceDates } from '../booking/calendar.js';
+import { busyDays, enforceDates } from '../booking/calendar.js';
 import { priceRental } from '../booking/price.js';
 import { findCustomer } from '../customers/records.js';
 import { syncReplacedJob } from './swap-link.js';
@@ -49,7 +49,7 @@ export async function swapJob(
       datesRefusal(asked, within) ??
       keepUntilRefusal(work, holds, replaced, { date: asked.dropDate, sizeId });
     return enforceDates(
-      { ...calendar, ...businessCalendar(work, holds, replaced.id) },
+      { ...calendar, ...busyDays(work, holds, replaced.id) },
       (within) => {
         const refusal = refusalOf(dates, within);
         return refusal?.field === 'dropDate' ? Object.assign(refusal, { field: 'date' }) : refusal;

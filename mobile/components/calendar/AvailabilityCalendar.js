@@ -17,7 +17,7 @@ export function AvailabilityCalendar({ sizeId, ...rest }) {
   const query = useGetAvailabilityQuery({ sizeId, from: later(days[0], today), to: days.at(-1) });
 
   function describe(day) {
-    const free = query.currentData?.[day];
+    const free = query.currentData?.free[day];
     if (free === undefined) return {};
     const count = Math.abs(free);
     const spoken = t(free < 0 ? 'calendar.short' : 'calendar.free', { count });

@@ -5,12 +5,11 @@ import { Refusal, refusalText } from '#domain/refusal.js';
 import { useTranslation } from '../../localization/useTranslation';
 import { haptics } from '../../services/haptics';
 import { Row, Stack } from '../ui';
+import { dayNote } from './dayNote';
 import { DatesRefusal } from './DatesRefusal';
 import { DateTile } from './DateTile';
 import { MonthCalendar } from './MonthCalendar';
 import { monthOf, weeksOf } from './months';
-
-const NOTE_OF_REFUSAL = { no_container: 'taken', day_full: 'full', day_closed: 'closed' };
 
 /** Why these dates can't be booked, or null. With `after`, the drop is settled and pickup must fall later than it. */
 export function rentalRefusal({ dropDate, pickupDate }, calendar, after) {
@@ -64,14 +63,14 @@ export function RentalDates({
   const endFor = (day) => (after || (end === 'pickupDate' && day >= dropDate) ? 'pickupDate' : 'dropDate');
 
   function describe(day) {
-    const dates = endFor(day) === 'dropDate' ? { dropDate: day } : { dropDate, pickupDate: day };
-    const why = rentalRefusal(dates, calendar, after);
-    const note = why?.params?.date === day && NOTE_OF_REFUSAL[why.code];
+    // The chosen drop may have taken its day's last stop, which rules out only a pickup on that same day.
+    const isDrop = endFor(day) === 'dropDate' || (day === dropDate && day !== pickupDate);
+    const why = rentalRefusal(isDrop ? { dropDate: day } : { dropDate, pickupDate: day }, calendar, after);
     const chosen = Object.keys(labels).filter((which) => value[which] === day);
     return {
       // The days that an extension already has are not struck out.
       blocked: Boolean(why) && !(day >= dropDate && day <= after),
-      note: note ? t(`calendar.${note}`) : undefined,
+      note: dayNote(t, day, why),
       spoken: [...chosen.map((which) => labels[which]), ...(why ? [t('calendar.unavailable')] : [])].join(
         '. ',
       ),

@@ -26,7 +26,7 @@ export function SwapSheet({ job, onClose }) {
   const [size, setSize] = useState({ id: job.sizeId, label: job.sizeLabel, ...job.prices });
   const [chosen, setChosen] = useState(null);
   const [waived, setWaived] = useState(false);
-  const calendar = useRentalCalendar({ sizeId: size.id, sizeLabel: size.label, waived });
+  const calendar = useRentalCalendar({ sizeId: size.id, sizeLabel: size.label, swapOfId: job.id, waived });
   const dates = chosen ?? (calendar.data && soonest(calendar.data, size.includedDays));
 
   function openSwap({ id }) {

@@ -11,7 +11,10 @@ export const bookingApi = api.injectEndpoints({
     }),
     getAvailability: build.query({
       query: (params) => ({ url: '/availability', params }),
-      transformResponse: ({ items }) => Object.fromEntries(items.map(({ date, free }) => [date, free])),
+      transformResponse: ({ items, fullDays, lastStopDays }) => ({
+        free: Object.fromEntries(items.map(({ date, free }) => [date, free])),
+        busyDays: fullDays && { fullDays, lastStopDays },
+      }),
       providesTags: ['Availability', 'Container'],
     }),
     geocode: build.query({ query: (body) => ask('/geocode', body), providesTags: ['Zone'] }),
