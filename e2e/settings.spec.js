@@ -20,6 +20,10 @@ test('a customer changes their name, number, notices, theme and language', async
   await fill(page, { '6-digit code': server.lastCode() });
   await tap(page, 'Confirm');
   await expect(page.getByRole('button', { name: /Mobile number/ })).toContainText('(512) 555-0142');
+  await tap(page, /Mobile number/);
+  await expect(page.getByText('(512) 555-0142 will no longer open this account.')).toBeVisible();
+  await shoot(page, 'replace-number');
+  await tap(page, 'Close');
   await tap(page, 'Reminders', 'switch');
   await shoot(page, 'settings-customer');
   await expectAccessible(page);

@@ -12,7 +12,7 @@ import { Button, Field, Notice, Sheet, Text } from '../ui';
 export function ContactSheet({ method, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { role } = useSession();
+  const { role, user } = useSession();
   const [sendCode] = useSendCodeMutation();
   const [addContact] = useAddContactMutation();
   const [sentTo, setSentTo] = useState(null);
@@ -36,6 +36,11 @@ export function ContactSheet({ method, onClose }) {
     },
   });
   const form = sentTo ? proving : asking;
+  const hints = [
+    t('settings.profile.contactHint'),
+    user[method] && t('settings.profile.contactReplaces', { contact: format.phone(user[method]) }),
+    role === 'customer' && t('settings.profile.contactLinks'),
+  ];
 
   function startOver() {
     proving.reset();
@@ -56,10 +61,9 @@ export function ContactSheet({ method, onClose }) {
       }
     >
       <Text color="quiet">
-        {sentTo
-          ? breakEmails(t('auth.codeSent', { contact: format.phone(sentTo) }))
-          : t('settings.profile.contactHint')}
-        {!sentTo && role === 'customer' && ` ${t('settings.profile.contactLinks')}`}
+        {breakEmails(
+          sentTo ? t('auth.codeSent', { contact: format.phone(sentTo) }) : hints.filter(Boolean).join(' '),
+        )}
       </Text>
       {sentTo ? (
         <Field
