@@ -101,6 +101,16 @@ test('an invite lasts seven days, unless it is withdrawn', async (context) => {
   assert.deepEqual((await owner.get('/invites')).items, []);
 });
 
+test('a customer becomes a driver only once their order is over, and the invite waits', async (context) => {
+  const { owner, customer, book, move, invite } = await setUp(context);
+  const job = await book();
+  const code = await invite('driver');
+  const { message } = await customer.refused('POST', '/join', { code });
+  assert.match(message, /^Your order #1001 with Made-up Hauling is not finished/);
+  await move(owner, job, 'declined', { reason: 'No room' });
+  assert.equal((await customer.post('/join', { code })).role, 'driver');
+});
+
 test('an invite raises a role, and one that would not stays unused', async (context) => {
   const { invite, owner, customer } = await setUp(context);
   const spare = await invite('driver');

@@ -5,6 +5,7 @@ import { linkCustomerRecords, ownCustomerRecord } from '../customers/records.js'
 import { attemptLimit } from '../platform/attempts.js';
 import { enterBusiness } from './enter.js';
 import { INVITE_DAYS } from './invites.js';
+import { requireOrdersSettled } from './leave.js';
 
 export const wrongJoinCodes = attemptLimit({ code: 'too_many_join_codes', max: 10, minutes: 15 });
 
@@ -79,6 +80,8 @@ export async function join(outside, code) {
   const current = await findMembership(work, work.actor.userId);
   if (current && !outranks(offer.role, current.role)) return { business: work.business, role: current.role };
   if (offer.code) await useUp(work, offer);
+  // A driver can't see or pay for orders of their own.
+  if (current && offer.role === 'driver') await requireOrdersSettled(work, 'drive');
   await admit(work, offer);
   return { business: work.business, role: offer.role };
 }

@@ -19,6 +19,12 @@ export async function requireSettled({ db, business }, cause, narrow = (jobs) =>
   }
 }
 
+/** The same for the actor's own orders. */
+export function requireOrdersSettled(work, cause) {
+  const records = work.db.selectFrom('customers').select('id').where('userId', '=', work.actor.userId);
+  return requireSettled(work, cause, (jobs) => jobs.where('customerId', 'in', records));
+}
+
 /** Ends one person's membership, or with no `userId` everyone's. */
 export async function endMemberships(work, userId) {
   const ended = await work.db

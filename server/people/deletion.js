@@ -1,15 +1,14 @@
 import { conflict } from '#domain/refusal.js';
 import { endSessions } from '../auth/sessions.js';
 import { enterBusinessesOf } from '../businesses/enter.js';
-import { endMemberships, requireSettled } from '../businesses/leave.js';
+import { endMemberships, requireOrdersSettled, requireSettled } from '../businesses/leave.js';
 import { erasePerson } from './erasure.js';
 
 async function leave(work, role) {
-  const { db, business } = work;
+  const { business } = work;
   const { userId } = work.actor;
   if (role === 'owner') throw conflict('delete_owns_business', { params: { business: business.name } });
-  const records = db.selectFrom('customers').select('id').where('userId', '=', userId);
-  await requireSettled(work, 'delete', (jobs) => jobs.where('customerId', 'in', records));
+  await requireOrdersSettled(work, 'delete');
   await requireSettled(work, 'delete', (jobs) =>
     jobs.where('driverId', '=', userId).where('state', '=', 'open'),
   );
