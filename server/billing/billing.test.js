@@ -6,6 +6,16 @@ import { GOOD_CARD, uploadPhoto } from '../testing/hauler.js';
 const invoicesOf = (job) =>
   job.invoices.map(({ number, state, totalCents }) => `${number} ${state} ${totalCents}`);
 
+test("a whole refund's reason reaches the customer, and not the driver", async (t) => {
+  const { owner, customer, driver, jobAt, act } = await openForBusiness(t);
+  const job = await jobAt('scheduled');
+  await act(owner, job, 'refund', { amountCents: 43300, reason: 'On the house' });
+  const timelineOf = async (person) =>
+    (await person.get(`/jobs/${job.id}`)).events.map(({ text }) => text).join();
+  assert.match(await timelineOf(customer), /Reason for the refund: On the house/);
+  assert.doesNotMatch(await timelineOf(driver), /On the house/);
+});
+
 test('accepting captures, invoices and reserves, once even when two admins race', async (t) => {
   const { owner, join, book, reload, provider, containerStates } = await openForBusiness(t);
   const admin = await join('admin', 'Ada Admin');

@@ -80,6 +80,8 @@ export async function refundJob(work, job, { amountCents, reason }) {
   if (amountCents > cents) throw new Refusal('more_than_paid', { field: 'amountCents', params: { cents } });
   // A refund that was already due has had its credit.
   const plan = planRefundCredit(job, Math.max(0, amountCents - overpaidCents(job)), job.prices.taxRatePct);
+  // A whole refund makes no credit note to carry its reason.
+  recordEvent(work, job, 'refund_reason', { params: { reason } });
   await applyCredit(work, job, plan, { code: 'refund', params: { reason } });
   await returnMoney(work, job, amountCents, job.payments, plan);
 }

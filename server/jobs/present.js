@@ -46,7 +46,7 @@ const HIDDEN_EVENTS = {
   staff: new Set(),
   driver: new Set(
     words(
-      'paid payment_failed payment_held payment_voided refunded refund_failed discount fee_approved late_days_waived rule_waived',
+      'paid payment_failed payment_held payment_voided refunded refund_reason refund_failed discount fee_approved late_days_waived rule_waived',
     ),
   ),
   customer: new Set(
