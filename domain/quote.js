@@ -22,6 +22,7 @@ export function pricesFor({ size, wasteType, zone, taxRatePct, taxExempt }) {
     zoneName: zone?.name,
     zoneFeeCents: zone?.feeCents ?? 0,
     taxRatePct: taxExempt ? 0 : (zone?.taxRatePct ?? taxRatePct),
+    taxExempt: taxExempt || undefined,
   };
 }
 

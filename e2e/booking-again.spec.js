@@ -166,3 +166,21 @@ test('an owner books a job again for its customer, and is asked before another d
     paymentState: 'authorized',
   });
 });
+
+test('a new caller who is tax-exempt is quoted and booked without tax', async ({ openApp, hauler }) => {
+  const page = await openApp(hauler.owner, 'book');
+  await field(page, 'Name').fill('Made-up Church');
+  await field(page, 'Phone').fill(CALLER.phone);
+  await tap(page, 'Tax-exempt', 'switch');
+  await shoot(page, 'exempt-caller');
+  await goOn(page, 'What size?');
+  await expect(booking.runningPrice(page)).toContainText('$400.00');
+  await booking.toQuote(page, [hauler.day(3)]);
+  await expect(page.getByTestId('price-lines')).toContainText('Tax (exempt)$0.00');
+  await shoot(page, 'exempt-quote');
+  await goOn(page, 'Payment');
+  await tap(page, 'Book for $400.00');
+
+  await expect(page).toHaveURL(/jobs\/[\w-]+$/);
+  expect(await jobsOf(hauler)).toMatchObject([{ totalCents: 40000 }]);
+});

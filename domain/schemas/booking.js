@@ -17,7 +17,12 @@ export const pinFields = {
 export const savedAddressesQuery = z.object({ customerId: id.optional() });
 export const geocodeRequest = savedAddressesQuery.extend({ address });
 
-export const newCustomer = z.object({ name, phone, email: email.nullish() });
+export const newCustomer = z.object({
+  name,
+  phone,
+  email: email.nullish(),
+  taxExempt: z.boolean().optional(),
+});
 
 const customer = newCustomer
   .partial()

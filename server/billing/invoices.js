@@ -14,6 +14,7 @@ async function issueDocument(work, job, { prefix, counter, lines, ...fields }) {
     customer: { ...contactOf(customer), name: job.customerName, phone: job.contactPhone },
     address: job.address,
     taxRatePct: job.prices.taxRatePct,
+    taxExempt: job.prices.taxExempt,
   };
   const document = {
     ...newItem(job),

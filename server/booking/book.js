@@ -19,11 +19,15 @@ import { notifyOfRequest } from '../notifications/notify.js';
 import { priceRental } from './price.js';
 import { hasTooManyUnheld, MAX_UNHELD_REQUESTS } from './unheld.js';
 
+/** Whom staff are quoting for. An exemption that they enter counts before it is saved. */
+async function callerOf(scope, { customer }) {
+  const known = customer && (await findNamedCustomer(scope, customer));
+  return customer?.taxExempt ? { ...known, taxExempt: true } : known;
+}
+
 export async function quoteFor(scope, request, t) {
   const { role, userId } = scope.actor;
-  const customer = isStaff(role)
-    ? request.customer && (await findNamedCustomer(scope, request.customer))
-    : await findCustomer(scope, userId);
+  const customer = isStaff(role) ? await callerOf(scope, request) : await findCustomer(scope, userId);
   return presentRental(await priceRental(scope, request, customer), t);
 }
 

@@ -254,6 +254,20 @@ test('suggested dates step around a closed day without costing more', async (t) 
   assert.deepEqual(first, { dropDate: day(1), pickupDate: day(7) });
 });
 
+test('staff exempt a caller from tax in their first booking, and a customer cannot exempt themselves', async (t) => {
+  const { owner, customer, book, bookingBody, takeTo } = await openForBusiness(t, { containers: 3 });
+  const caller = { name: 'Made-up Church', phone: '512-555-0111' };
+  const exempt = { customer: { ...caller, taxExempt: true } };
+  assert.equal((await owner.post('/quotes', bookingBody(exempt))).totalCents, 40000);
+  const job = await takeTo(await book({ by: owner, card: null, ...exempt }), 'accepted');
+  const { totals } = await owner.get(`/documents/${job.invoices[0].id}`);
+  assert.deepEqual(totals[1], { label: 'Tax (exempt)', cents: 0 });
+  assert.equal((await book({ by: owner, card: null, customer: caller })).totalCents, 40000);
+
+  assert.equal((await customer.post('/quotes', bookingBody(exempt))).totalCents, 43300);
+  assert.equal((await book(exempt)).totalCents, 43300);
+});
+
 test("a zone's own tax rate applies, and an exempt customer pays none", async (t) => {
   const { owner, customer, book } = await openForBusiness(t);
   await owner.post('/zones', { name: 'Midland', zips: ['79703'], feeCents: 1000, taxRatePct: 6.35 });

@@ -45,7 +45,7 @@ async function insertCustomer(work, { id, userId, name, phone, email }) {
   return record;
 }
 
-/** Changes a record's name, phone or email. */
+/** Changes a record, and the words that find it. */
 export async function editRecord({ db }, record, changes) {
   const columns = { ...changes, searchText: customerSearchText({ ...record, ...changes }) };
   await db
@@ -116,10 +116,10 @@ export async function findNamedCustomer(scope, { id, phone }) {
 /** The record for a phone booking: the one known, or a new one. */
 export async function namedCustomerRecord(work, given) {
   const known = await findNamedCustomer(work, given);
-  if (known) return known;
-  const { id } = await insertCustomer(work, { ...given, id: randomUUID(), userId: null });
-  await linkCustomerRecords(work, { customerId: id });
-  return findCustomer(work, id);
+  const record = known ?? (await insertCustomer(work, { ...given, id: randomUUID(), userId: null }));
+  if (!known) await linkCustomerRecords(work, { customerId: record.id });
+  if (given.taxExempt) await editRecord(work, record, { taxExempt: 1 });
+  return findCustomer(work, record.id);
 }
 
 /** An exemption belongs to the person, whichever of their records it is on. */

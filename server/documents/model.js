@@ -25,7 +25,8 @@ function standingOf(t, job, invoice) {
   if (invoice.invoiceId || invoice.state === 'void') return [];
   const owedCents = remainderOf(job, invoice).totalCents;
   const credited = { label: say(t, 'credited'), cents: owedCents - invoice.totalCents };
-  const paid = { label: say(t, 'paid'), cents: -invoice.paidCents };
+  const context = job.payments.some(isRefund) ? 'refunded' : undefined;
+  const paid = { label: say(t, 'paid', { context }), cents: -invoice.paidCents };
   const balance = { label: say(t, 'balance'), cents: owedCents - invoice.paidCents, strong: true };
   return [...[credited, paid].filter(({ cents }) => cents !== 0), balance];
 }
@@ -39,7 +40,7 @@ function describeInvoice(t, job, invoice) {
   const parties = JSON.parse(invoice.parties);
   const credited = job.invoices.find(({ id }) => id === invoice.invoiceId);
   const isTest = job.payments.some(({ test, paidDate }) => test && paidDate);
-  const taxLabel = say(t, 'taxAt', { rate: parties.taxRatePct });
+  const taxLabel = say(t, parties.taxExempt ? 'taxExempt' : 'taxAt', { rate: parties.taxRatePct });
   return {
     kind: credited ? 'credit_note' : 'invoice',
     number: invoice.number,

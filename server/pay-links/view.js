@@ -18,8 +18,15 @@ export async function viewLink(scope, { jobId, expiresAt }, t) {
   const job = await loadJobRecord(scope, jobId);
   const { number, status, state, sizeLabel, wasteTypeName, dropDate, pickupDate, address } = job;
   const { paymentState, paidCents, payBy, terms, freeCancelUntil } = job;
-  const { extraDayCents, includedPounds, overagePerTonCents, lateCancelFeeCents, taxRatePct, feeList } =
-    job.prices;
+  const {
+    extraDayCents,
+    includedPounds,
+    overagePerTonCents,
+    lateCancelFeeCents,
+    taxRatePct,
+    taxExempt,
+    feeList,
+  } = job.prices;
   const beforeDrop = mayMovePin(job);
   return {
     business: { name: scope.business.name, phone: scope.business.phone },
@@ -42,6 +49,14 @@ export async function viewLink(scope, { jobId, expiresAt }, t) {
     terms,
     expiresAt,
     freeCancelUntil: beforeDrop && freeCancelUntil > scope.now ? freeCancelUntil : null,
-    prices: { extraDayCents, includedPounds, overagePerTonCents, lateCancelFeeCents, taxRatePct, feeList },
+    prices: {
+      extraDayCents,
+      includedPounds,
+      overagePerTonCents,
+      lateCancelFeeCents,
+      taxRatePct,
+      taxExempt,
+      feeList,
+    },
   };
 }

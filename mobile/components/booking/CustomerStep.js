@@ -6,7 +6,7 @@ import { useTranslation } from '../../localization/useTranslation';
 import { useListCustomersInfiniteQuery } from '../../store/endpoints/customers';
 import { BLANK_DRAFT } from '../../store/slices/bookingDrafts';
 import { EmptyState, QueryState } from '../common';
-import { Choices, Field, FieldError, SearchField, Segmented } from '../ui';
+import { Choices, Field, FieldError, Menu, SearchField, Segmented, ToggleRow } from '../ui';
 
 const MATCHES_SHOWN = 8;
 
@@ -32,6 +32,7 @@ export function CustomerStep({ flow }) {
 
 function NewCustomer({ flow: { form, change, errorOf } }) {
   const { t } = useTranslation();
+  const setterOf = (name) => (value) => change({ customer: { ...form.customer, [name]: value } });
   const field = (name) => ({
     kind: name,
     label: t(`booking.customer.${name}`),
@@ -39,13 +40,21 @@ function NewCustomer({ flow: { form, change, errorOf } }) {
     autoComplete: 'off',
     value: form.customer[name],
     error: errorOf(`customer.${name}`),
-    onChangeText: (typed) => change({ customer: { ...form.customer, [name]: typed } }),
+    onChangeText: setterOf(name),
   });
   return (
     <>
       <Field {...field('name')} maxLength={LIMITS.name} />
       <Field {...field('phone')} />
       <Field {...field('email')} hint={t('booking.customer.emailHint')} />
+      <Menu>
+        <ToggleRow
+          icon="percent"
+          title={t('booking.customer.taxExempt')}
+          value={Boolean(form.customer.taxExempt)}
+          onChange={setterOf('taxExempt')}
+        />
+      </Menu>
     </>
   );
 }

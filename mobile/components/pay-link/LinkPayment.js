@@ -49,7 +49,7 @@ export function LinkPayment({ token, link, onBack, onLapse, onOpenReceipt }) {
     <Screen title={t('booking.pay.title')} subtitle={link.business.name} onBack={onBack} footer={footer}>
       {link.payBy && <TimeLeft payBy={link.payBy} onLapse={onLapse} />}
       <RentalCard rental={link}>
-        <PriceLines quote={link.bill} taxRatePct={prices.taxRatePct} />
+        <PriceLines quote={link.bill} prices={prices} />
         {link.paidCents > 0 && (
           <>
             <ValueRow label={t('booking.link.paidSoFar')} value={money(link.paidCents)} />

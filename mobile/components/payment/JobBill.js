@@ -10,7 +10,7 @@ export function JobBill({ job: { invoices, creditNotes, quote, prices, totalCent
   return (
     <PriceLines
       quote={bill}
-      taxRatePct={prices.taxRatePct}
+      prices={prices}
       totalLabel={bill.totalCents === totalCents ? undefined : t('payment.asBooked')}
     />
   );

@@ -10,8 +10,8 @@ import { because, check, phone } from '#domain/schemas/common.js';
 
 const street = address.refine(hasWords, because('street_missing'));
 
-const customerOf = ({ id, name, phone: typedPhone, email }) =>
-  id ? { id } : { name, phone: typedPhone, email: email.trim() || undefined };
+const customerOf = ({ id, name, phone: typedPhone, email, taxExempt }) =>
+  id ? { id } : { name, phone: typedPhone, email: email.trim() || undefined, taxExempt };
 
 /** Every redraw asks which steps are done, and reading a phone number is slow, so the last answer is kept. */
 function faultsIn(shape) {
