@@ -38,8 +38,8 @@ export function ContactSheet({ method, onClose }) {
   const form = sentTo ? proving : asking;
   const hints = [
     t('settings.profile.contactHint'),
-    user[method] && t('settings.profile.contactReplaces', { contact: format.phone(user[method]) }),
     role === 'customer' && t('settings.profile.contactLinks'),
+    user[method] && t('settings.profile.contactReplaces', { contact: format.phone(user[method]) }),
   ];
 
   function startOver() {
