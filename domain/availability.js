@@ -1,4 +1,4 @@
-import { earlier, later } from './dates.js';
+import { addDays, earlier, later } from './dates.js';
 import { hasLeftYard, isOut } from './job-status.js';
 
 /** The days on which an open job holds a container. One that is still out stays held through today. */
@@ -38,6 +38,18 @@ export function jobsAtRisk(containerCount, jobs, today) {
     const hold = holdOf(job, today);
     return !hold.fixed && shortDays.some((day) => overlap(hold, { from: day, to: day }));
   });
+}
+
+/**
+ * The jobs of one size to warn the office about. An overdue container is not counted on for tomorrow either, and a
+ * truck may have set out for one that is still on another site.
+ */
+export function jobsToWarnOf(containerCount, jobs, today) {
+  const isOverdue = (job) => isOut(job) && later(job.pickupDate, job.swapDate) < today;
+  const cautious = jobs.map((job) => (isOverdue(job) ? { ...job, pickupDate: addDays(today, 1) } : job));
+  const out = jobs.filter(isOut).map(({ containerId }) => containerId);
+  const emptyHanded = jobs.filter((job) => job.status === 'en_route_drop' && out.includes(job.containerId));
+  return [...jobsAtRisk(containerCount, cautious, today), ...emptyHanded];
 }
 
 /**

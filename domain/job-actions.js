@@ -19,7 +19,11 @@ export const ACTIONS = {
     when: (job) => awaitsCard(job) || job.balanceCents > 0,
   },
   refund: { by: ['staff'], during: STATUSES, when: (job) => job.paidCents > 0 },
-  discount: { by: ['staff'], during: [...OPEN, 'completed'] },
+  discount: {
+    by: ['staff'],
+    during: [...OPEN, 'completed', 'cancelled'],
+    when: (job) => job.status !== 'cancelled' || job.balanceCents > 0,
+  },
   weight: { by: ['driver', 'staff'], during: ['en_route_pick', 'completed'] },
   'waive-late-days': { by: ['staff'], during: [...ON_SITE, 'completed'], when: (job) => !job.lateDaysWaived },
   fees: { by: ['driver', 'staff'], during: WORKED },

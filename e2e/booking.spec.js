@@ -228,3 +228,18 @@ test('changing the size from the quote asks again only for what no longer fits',
   await goOn(page, 'Your quote');
   await expect(runningPrice(page)).toContainText('$319.34');
 });
+
+test('a waste type that is switched off mid-booking says so, and leaves the price', async ({
+  openApp,
+  hauler,
+}) => {
+  const { owner, customer, wasteType, day } = hauler;
+  await owner.patch(`/waste-types/${wasteType.id}`, { surchargeCents: 5000 });
+  await owner.post('/waste-types', { name: 'Household', surchargeCents: 0, allowedSizeIds: [] });
+  const page = await openApp(customer, 'book');
+  await booking.toPayment(page, [day(3)]);
+  await owner.patch(`/waste-types/${wasteType.id}`, { active: false });
+  await expect(page.getByText('The waste type you chose is no longer offered.')).toBeVisible();
+  await expect(booking.runningPrice(page)).toContainText('$433.00');
+  await look(page, 'waste-gone');
+});

@@ -69,6 +69,7 @@ test('a late cancellation shows the fee and the refund first', async ({ server, 
   await tap(page, 'Yes, cancel order');
   await expect(sheetOf(page)).toContainText('The amount has changed');
   await expect(sheetOf(page)).toContainText('late cancellation fee of $50.00');
+  await expect(sheetOf(page)).toContainText('Cancelling now costs $54.13.');
   await expect(sheetOf(page)).toContainText('Refund$378.87');
   await shoot(page, 'cancel-late');
   await tap(page, 'Yes, cancel order');
@@ -129,6 +130,9 @@ test('a full dumpster is swapped for another', async ({ hauler, openApp }) => {
   const job = await hauler.takeTo(await hauler.book(), 'on_site');
   const page = await openApp(hauler.customer, `orders/${job.id}`);
   await tap(page, "It's full, bring another");
+  await tapDay(page, hauler.day(12));
+  await expect(sheetOf(page)).toContainText('#1001 stays 2 extra days, billed at the swap: $32.48.');
+  await shoot(page, 'swap-late');
   await tap(page, /^Swap day/, 'radio');
   await tapDay(page, hauler.day(5));
   await expect(sheetOf(page)).toContainText('Held on the card$433.00');

@@ -13,12 +13,12 @@ async function billDifference(work, job, { column, cents, purpose, line }) {
 
 /** Quotes a job again at its own prices. `line` names the change on the invoice or credit note. */
 export async function requote(work, job, line) {
-  const cents = quoteRental(job).subtotalCents;
+  const { subtotalCents: cents, totalCents } = quoteRental(job);
   if (job.status !== 'requested') {
     await billDifference(work, job, { column: 'quoteCents', cents, purpose: 'rental', line });
-  } else if (cents !== job.quoteCents) {
+  } else {
     job.quoteCents = cents;
-    await renewHold(work, job);
+    if (totalCents !== job.totalCents) await renewHold(work, job);
   }
 }
 

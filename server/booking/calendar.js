@@ -4,22 +4,26 @@ import { addDays, earlier } from '#domain/dates.js';
 import { isStaff } from '#domain/roles.js';
 import { rulesOf } from '../platform/business.js';
 
-function countStops(jobs) {
-  const stops = new Map();
-  for (const job of jobs) {
-    // A swap's drop is the old job's pickup, so the two count as one stop.
-    const pickups = job.swapDate ? [] : [earlier(job.pickupDate, job.pickupRequestedDate)];
-    for (const day of [job.deliveredDate ?? job.dropDate, ...pickups])
-      stops.set(day, (stops.get(day) ?? 0) + 1);
-  }
-  return stops;
+// A swap's drop is the old job's pickup, so the two count as one stop.
+const stopsToMake = (job) => [
+  ...(job.deliveredDate ? [] : [job.dropDate]),
+  ...(job.swapDate ? [] : [earlier(job.pickupDate, job.pickupRequestedDate)]),
+];
+
+function countByDay(days) {
+  const counts = new Map();
+  for (const day of days) counts.set(day, (counts.get(day) ?? 0) + 1);
+  return counts;
 }
 
 /** The days at the cap on stops, and those one short of it. The job that is being changed may keep its own stops. */
 export function busyDays({ business: { maxStopsPerDay } }, holds, jobId) {
   const counted = maxStopsPerDay ? holds.jobs : [];
-  const stops = countStops(counted);
-  const own = countStops(counted.filter(({ id }) => id === jobId));
+  const stops = countByDay([
+    ...counted.flatMap((job) => job.deliveredDate ?? []),
+    ...counted.flatMap(stopsToMake),
+  ]);
+  const own = countByDay(counted.filter(({ id }) => id === jobId).flatMap(stopsToMake));
   const roomOn = (day) => Math.max(0, maxStopsPerDay - stops.get(day)) + (own.get(day) ?? 0);
   const daysWith = (room) => [...stops.keys()].filter((day) => roomOn(day) === room).sort();
   return { fullDays: daysWith(0), lastStopDays: daysWith(1) };

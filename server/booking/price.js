@@ -32,7 +32,9 @@ export async function priceRental(scope, request, customer, judgeDates = judgeNe
   const size = catalog.sizes.find(({ id }) => id === sizeId);
   if (!size) throw new Refusal('size_gone', { field: 'sizeId' });
   const wasteType = catalog.wasteTypes.find(({ id }) => id === wasteTypeId);
-  if (!wasteType) throw new Refusal('waste_gone', { field: 'wasteTypeId' });
+  // A swap has no waste type to choose.
+  const context = request.replacedSizeId && 'swap';
+  if (!wasteType) throw new Refusal('waste_gone', { field: 'wasteTypeId', params: { context } });
   if (!wasteFitsSize(wasteType, sizeId)) {
     throw new Refusal('waste_not_allowed', {
       field: 'wasteTypeId',

@@ -12,7 +12,7 @@ test("a job's own stop doesn't fill the day for its change or its swap", async (
     (await customer.get(`/availability?sizeId=${size.id}&from=${day(0)}&to=${day(0)}&${param}=${job.id}`))
       .fullDays;
   assert.ok((await customer.get('/offer')).fullDays.includes(day(10)));
-  assert.deepEqual([await fullDays('jobId'), await fullDays('swapOfId')], [[], []]);
+  assert.deepEqual([await fullDays('jobId'), await fullDays('swapOfId')], [[day(0)], [day(0)]]);
   assert.equal((await act(customer, job, 'swap', { date: day(10), pickupDate: day(12) })).dropDate, day(10));
 });
 
@@ -27,9 +27,10 @@ test('a job keeps a stop on a day that is over the cap, but adds none', async (t
 });
 
 test('a drop counts on the day that it was made', async (t) => {
-  const { customer, jobAt, day } = await capped(t, 1);
-  await jobAt('on_site');
+  const { customer, jobAt, refuse, day } = await capped(t, 1);
+  const job = await jobAt('on_site');
   assert.deepEqual((await customer.get('/offer')).fullDays, [day(0), day(10)]);
+  assert.equal((await refuse(customer, job, 'pickup-request', { date: day(0) })).code, 'day_full');
 });
 
 test('only a waiver from staff puts a pickup on a full day, and the timeline says so', async (t) => {

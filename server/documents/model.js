@@ -62,7 +62,9 @@ const receiptNumber = (job, payment) => `R-${job.number}-${payment.receiptNumber
 
 function receiptStamp(t, payment) {
   if (payment.state === 'void') return stamp(t, 'void', { context: 'receipt' });
-  return stamp(t, isRefund(payment) || payment.state === 'refunded' ? 'refunded' : 'paid');
+  return stamp(t, isRefund(payment) || payment.state === 'refunded' ? 'refunded' : 'paid', {
+    context: 'receipt',
+  });
 }
 
 function describeReceipt(t, job, payment) {

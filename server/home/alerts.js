@@ -1,6 +1,6 @@
 // What needs the office. Each query reads an index of open work or of recent days, never the whole history.
 import { sql } from 'kysely';
-import { jobsAtRisk } from '#domain/availability.js';
+import { jobsToWarnOf } from '#domain/availability.js';
 import { addDays } from '#domain/dates.js';
 import { lateDays } from '#domain/final-bill.js';
 import { loadHolds } from '../booking/holds.js';
@@ -93,7 +93,7 @@ async function bookingsAtRisk(scope) {
   return [...new Set(holds.jobs.map(({ sizeId }) => sizeId))]
     .flatMap((sizeId) => {
       const { containerIds, jobs } = holds.ofSize(sizeId);
-      return jobsAtRisk(containerIds.length, jobs, scope.today);
+      return jobsToWarnOf(containerIds.length, jobs, scope.today);
     })
     .map((job) => about({ ...job, jobId: job.id, date: job.dropDate }));
 }

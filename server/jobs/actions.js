@@ -99,7 +99,7 @@ export async function actOnJob(work, id, action, body) {
     // The road's steps raise every conflict before they change anything.
     const isLost = error.status === 409 || error.field === 'containerId';
     if (!isLost || !isReport || !hasEvidence(body)) throw error;
-    await keepEvidence(work, job, action, body);
+    await keepEvidence(work, job, action, body, error);
     const { code, field, params } = error;
     return { kept: { code, field, params } };
   }

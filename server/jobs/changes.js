@@ -10,14 +10,16 @@ import {
 import { freeCancelUntil } from '#domain/business-time.js';
 import { later } from '#domain/dates.js';
 import { hasLeftYard, isOut } from '#domain/job-status.js';
+import { billed } from '#domain/ledger.js';
 import { pinOf } from '#domain/pin.js';
 import { conflict, Refusal } from '#domain/refusal.js';
 import { requote } from '../billing/rebill.js';
+import { credit } from '../billing/refund.js';
 import { checkPin, recordWaiver } from '../booking/book.js';
 import { calendarFor, enforceDates } from '../booking/calendar.js';
 import { loadHolds } from '../booking/holds.js';
 import { locate } from '../booking/price.js';
-import { findCustomer, noteContactPhone } from '../customers/records.js';
+import { findCustomer, isTaxExempt, noteContactPhone } from '../customers/records.js';
 import { zipCentre } from '../geocode/zips.js';
 import { notify } from '../notifications/notify.js';
 import { reserveContainer } from './reservations.js';
@@ -97,14 +99,30 @@ export async function requestPickup(work, job, { date, waiveRules }) {
   for (const audience of ['staff', 'driver']) await notify(work, job, audience, 'pickup_requested', { date });
 }
 
+/** A request takes the rate of a zone that is taxed differently. An invoiced job keeps the one on its invoice. */
+async function taxRateIn(work, job, zone) {
+  const { taxRatePct, taxExempt } = job.prices;
+  if (job.status !== 'requested' || taxExempt) return taxRatePct;
+  const left = await work.db
+    .selectFrom('zones')
+    .select('taxRatePct')
+    .where('id', '=', job.zoneId)
+    .executeTakeFirst();
+  const keeps =
+    left.taxRatePct === zone.taxRatePct ||
+    (await isTaxExempt(work, await findCustomer(work, job.customerId)));
+  return keeps ? taxRatePct : (zone.taxRatePct ?? work.business.taxRatePct);
+}
+
 async function moveToZip(work, job, address, hasNewPin) {
   const { zip, zone } = await locate(work, address);
   job.zip = zip;
   if (!hasNewPin) Object.assign(job, zipCentre(zip), { pinSource: 'zip_centre' });
   if (zone.id === job.zoneId) return;
+  const taxRatePct = await taxRateIn(work, job, zone);
   Object.assign(job, {
     zoneId: zone.id,
-    prices: { ...job.prices, zoneName: zone.name, zoneFeeCents: zone.feeCents },
+    prices: { ...job.prices, zoneName: zone.name, zoneFeeCents: zone.feeCents, taxRatePct },
   });
   await requote(work, job, { code: 'zone_change', params: { zone: zone.name } });
 }
@@ -123,9 +141,13 @@ export async function correctDetails(work, job, details) {
 }
 
 export async function discountJob(work, job, { cents, reason }) {
-  if (cents > job.quoteCents)
-    throw new Refusal('discount_too_big', { field: 'cents', params: { cents: job.quoteCents } });
-  job.discounts = [...job.discounts, { cents, reason }];
+  // All that is left of a cancelled job's price is its late fee.
+  const isFeeOnly = job.status === 'cancelled';
+  const most = isFeeOnly ? billed(job, 'subtotalCents') : job.quoteCents;
+  if (cents > most) throw new Refusal('discount_too_big', { field: 'cents', params: { cents: most } });
   recordEvent(work, job, 'discount', { params: { cents, reason } });
-  await requote(work, job, { code: 'discount', params: { reason } });
+  const line = { code: 'discount', params: { reason } };
+  if (isFeeOnly) return credit(work, job, { cents, line });
+  job.discounts = [...job.discounts, { cents, reason }];
+  return requote(work, job, line);
 }

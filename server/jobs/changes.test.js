@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openForBusiness, paymentsOf } from '../testing/business-day.js';
-import { uploadPhoto } from '../testing/hauler.js';
+import { SITE, uploadPhoto } from '../testing/hauler.js';
 
 test('accepting rearranges undelivered reservations when no one container is free throughout', async (t) => {
   const { owner, fleet, jobAt, act, reload, day } = await openForBusiness(t);
@@ -144,4 +144,34 @@ test('a swap needs a second container, and the first until the day itself', asyn
     assert.ok((await act(customer, full, 'swap?preview=true', { date: dropDate, pickupDate })).holdCents > 0);
   }
   assert.equal(provider.payments.size, 2);
+});
+
+test('a request moved to another zone takes its tax rate, and an invoiced job keeps its own', async (t) => {
+  const { owner, jobAt, book, act } = await openForBusiness(t);
+  await owner.post('/zones', { name: 'Midland', zips: ['79703'], feeCents: 0, taxRatePct: 6.35 });
+  const midland = { address: '9 Oak Ave, Midland, TX 79703' };
+  const request = await act(owner, await book(), 'details', midland);
+  assert.deepEqual(paymentsOf(request), ['charge refunded 43300', 'charge pending 42540']);
+  assert.equal((await act(owner, request, 'details', { address: SITE.address })).totalCents, 43300);
+  assert.equal((await act(owner, await jobAt('accepted'), 'details', midland)).totalCents, 43300);
+});
+
+test('a late cancellation fee that is still owed can be taken off', async (t) => {
+  const { server, owner, customer, jobAt, move, act, refuse } = await openForBusiness(t);
+  const job = await jobAt('accepted', { by: owner, card: null, customer: { id: customer.user.id } });
+  await server.advance({ days: 3 });
+  assert.equal((await move(customer, job, 'cancelled')).balanceCents, 5413);
+  const discount = (cents) => ({ cents, reason: 'Storm' });
+  assert.equal((await refuse(owner, job, 'discount', discount(5001))).code, 'discount_too_big');
+  assert.equal((await act(owner, job, 'discount', discount(2000))).balanceCents, 3248);
+  assert.equal((await act(owner, job, 'discount', discount(3000))).balanceCents, 0);
+  assert.equal((await refuse(owner, job, 'discount', discount(1))).code, 'not_now');
+});
+
+test('a swap of a waste type that is switched off says what to do', async (t) => {
+  const { owner, customer, wasteType, jobAt, refuse, day } = await openForBusiness(t);
+  const job = await jobAt('on_site');
+  await owner.patch(`/waste-types/${wasteType.id}`, { active: false });
+  const { message } = await refuse(customer, job, 'swap', { date: day(5), pickupDate: day(9) });
+  assert.match(message, /Ask for a pickup, and book a new dumpster/);
 });

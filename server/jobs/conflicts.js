@@ -36,12 +36,16 @@ async function strand(work, job, reportedId) {
   if (job.containerId) await moveRivals(work, rivals);
 }
 
-export async function keepEvidence(work, job, action, body) {
+export async function keepEvidence(work, job, action, body, refusal) {
   const { status, photoId, ticketPhotoId, note, tons, pounds } = body;
   const at = countedTime(work, job, body.at);
   await attachPhoto(work, job, photoId);
   await attachPhoto(work, job, ticketPhotoId, 'ticketPhotoId');
-  recordEvent(work, job, 'conflict', { params: { context: status ?? action }, photoId, note, at });
+  const params =
+    refusal.code === 'container_elsewhere'
+      ? { ...refusal.params, context: 'elsewhere' }
+      : { context: status ?? action };
+  recordEvent(work, job, 'conflict', { params, photoId, note, at });
   if (tons != null || pounds != null || ticketPhotoId) {
     const weight =
       tons != null

@@ -1,12 +1,10 @@
-import { CHARGE_STEPS, isRefund, unpaidCents } from '#domain/ledger.js';
-import { sumOf } from '#domain/money.js';
-import { quoteRental } from '#domain/quote.js';
 import { conflict } from '#domain/refusal.js';
 import { settleJob } from '../billing/settle.js';
 import { transact } from '../platform/work.js';
-import { presentJob, presentLines } from './present.js';
+import { describeChange } from './describe-change.js';
+import { presentJob } from './present.js';
 import { findVisibleJob } from './queries.js';
-import { asOpened, openedJobs } from './store.js';
+import { openedJobs } from './store.js';
 
 /** The job as the caller may see it now, or undefined. */
 export async function viewJob(request, id, within) {
@@ -14,37 +12,6 @@ export async function viewJob(request, id, within) {
   const scope = within ? { ...within, actor } : await request.read();
   const job = await findVisibleJob(scope, id);
   return job && presentJob(job, { role: actor.role, t, today: scope.today });
-}
-
-function linesOfChange(job) {
-  if (job.status === 'requested') return quoteRental(job);
-  const documents = job.invoices.filter((document) => !asOpened(document));
-  const signed = (document, cents) => (document.invoiceId ? -cents : cents);
-  return {
-    lines: documents.flatMap((one) =>
-      JSON.parse(one.lines).map((line) => ({ ...line, cents: signed(one, line.cents) })),
-    ),
-    taxCents: documents.reduce((total, one) => total + signed(one, one.taxCents), 0),
-  };
-}
-
-function describeChange(job, t) {
-  const started = job.payments.filter(
-    (payment) => !asOpened(payment) || asOpened(payment).step !== payment.step,
-  );
-  const totalOf = (test) => sumOf(started.filter(test), 'amountCents');
-  const { lines, taxCents } = linesOfChange(job);
-  return {
-    chargeCents: totalOf(({ step }) => CHARGE_STEPS.includes(step)),
-    refundCents: totalOf(isRefund),
-    handBackCents: totalOf((payment) => isRefund(payment) && payment.method !== 'card'),
-    holdCents: totalOf(({ step }) => step === 'authorize'),
-    releaseCents: totalOf(({ step }) => step === 'release'),
-    balanceCents: job.status === 'requested' ? 0 : unpaidCents(job),
-    totalCents: job.totalCents,
-    lines: presentLines(lines, t),
-    taxCents,
-  };
 }
 
 class Rehearsal {
@@ -58,7 +25,9 @@ async function preview({ server, actor, t }, change) {
   if (actor.role === 'driver') throw conflict('not_your_role');
   const rehearse = async (work) => {
     const result = await change(work);
-    throw result.kept ? conflict(result.kept.code, result.kept) : new Rehearsal(describeChange(result, t));
+    throw result.kept
+      ? conflict(result.kept.code, result.kept)
+      : new Rehearsal(describeChange(work, result, t));
   };
   return transact(server, { businessId: actor.businessId, actor }, rehearse).catch((thrown) => {
     if (thrown instanceof Rehearsal) return thrown.result;

@@ -83,7 +83,7 @@ const JOB_STEPS = {
   ],
   discount: [
     2,
-    isOpen,
+    (job) => isOpen(job) || job.balanceCents > 0,
     (world, job, { a }) => [world.owner, 'discount', { cents: 1 + (a % 30_000), reason: 'Friend' }],
   ],
   fee: [

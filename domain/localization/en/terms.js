@@ -48,6 +48,7 @@ export default {
     fee: '{{label}}',
     refund: 'Refund: {{reason}}',
     late_cancel: 'Cancelled, minus the late cancellation fee of {{fee, money}}',
+    voided: 'Invoice {{number}} is voided',
     cancelled: 'Cancelled',
   },
 };

@@ -48,6 +48,7 @@ export default {
     fee: '{{label}}',
     refund: 'Reembolso: {{reason}}',
     late_cancel: 'Cancelado, menos el cargo por cancelación tardía de {{fee, money}}',
+    voided: 'Se anula la factura {{number}}',
     cancelled: 'Cancelado',
   },
 };

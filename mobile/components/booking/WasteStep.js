@@ -35,6 +35,9 @@ export function WasteStep({ flow }) {
     unfit && refusalText(t, { code: 'waste_not_allowed', params: { waste: unfit.name, size: size.label } });
   return (
     <>
+      {form.wasteTypeId && !form.wasteType && !unfit && (
+        <Notice tone="warning" message={t('booking.waste.gone')} />
+      )}
       <FieldError message={unfitText || errorOf('wasteTypeId')} />
       <Choices
         label={t('booking.waste.title')}

@@ -50,6 +50,12 @@ export function ActionSheet({
   const footer = (
     <>
       <Notice tone="danger" message={fields.includes(refusal?.field) ? undefined : refusal?.message} />
+      {preview?.untilSwap && (
+        <Notice
+          tone="warning"
+          message={t('sheets.swap.lateDays', { ...preview.untilSwap, count: preview.untilSwap.days })}
+        />
+      )}
       <Button
         variant={danger ? 'danger' : 'primary'}
         title={typeof confirmLabel === 'function' ? confirmLabel(preview) : confirmLabel}

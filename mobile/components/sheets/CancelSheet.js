@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { LIMITS } from '#domain/schemas/common.js';
 import { useSession } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
-import { Field, Text } from '../ui';
+import { Field, Notice, Text } from '../ui';
 import { ActionSheet } from './ActionSheet';
 
 export function CancelSheet({ job, onClose }) {
@@ -25,8 +25,11 @@ export function CancelSheet({ job, onClose }) {
       doneMessage={t('sheets.cancel.done', { number: job.number })}
       onClose={onClose}
     >
-      {({ errorOf }) => (
+      {({ errorOf, preview }) => (
         <>
+          {preview?.totalCents > 0 && (
+            <Notice tone="warning" message={t('sheets.cancel.fee', { cents: preview.totalCents })} />
+          )}
           <Text color="quiet">{t(`sheets.cancel.${who}.hint`)}</Text>
           {isStaff && (
             <Field

@@ -121,7 +121,7 @@ export function useBookingFlow() {
     started,
     steps,
     step,
-    totalCents: form.agreed?.totalCents ?? quote?.totalCents,
+    totalCents: (step.name === 'pay' ? form.agreed : quote)?.totalCents,
     isFinalPrice: Boolean(zone || quoteQuery.currentData),
     refusal,
     errorOf: (field) =>
