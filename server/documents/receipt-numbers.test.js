@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { up as numberReceipts } from '../db/migrations/010-receipt-numbers.js';
+import { up as nameInvoices } from '../db/migrations/013-shared-payments.js';
 import { openForBusiness } from '../testing/business-day.js';
 import { DECLINED_CARD, GOOD_CARD } from '../testing/hauler.js';
 
@@ -32,9 +33,12 @@ test('a receipt from release 0.1.0 keeps its number, and the next ones follow it
   await act(owner, job, 'fees', { label: 'Tire', cents: 2000 });
   const { db } = server.app;
   await db.schema.dropIndex('payments_receipt').execute();
-  await db.schema.alterTable('payments').dropColumn('receiptNumber').execute();
+  // Every later column goes too: PostgreSQL's kept plans fail if the columns come back in another order.
+  for (const column of ['receiptNumber', 'invoiceNumbers'])
+    await db.schema.alterTable('payments').dropColumn(column).execute();
 
   await numberReceipts(db);
+  await nameInvoices(db);
   assert.deepEqual(await numbers(), ['R-1001-2']);
   await server.advance({ minutes: 1 });
   await act(owner, job, 'refund', { amountCents: 100, reason: 'Late' });

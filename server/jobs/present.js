@@ -31,7 +31,7 @@ export function finishSummary(row, role) {
   return row;
 }
 
-function pick(source, names) {
+export function pick(source, names) {
   const picked = {};
   for (const name of names) picked[name] = source[name];
   return picked;

@@ -4,9 +4,19 @@ import { mayMovePin } from '#domain/pay-link.js';
 import { pinOf } from '#domain/pin.js';
 import { quoteRental } from '#domain/quote.js';
 import { zipCentre } from '../geocode/zips.js';
-import { presentQuote } from '../jobs/present.js';
+import { pick, presentQuote } from '../jobs/present.js';
 import { loadJobRecord } from '../jobs/queries.js';
 import { receiptsOfLink } from './receipts.js';
+
+const PRICES_SHOWN = [
+  'extraDayCents',
+  'includedPounds',
+  'overagePerTonCents',
+  'lateCancelFeeCents',
+  'taxRatePct',
+  'taxExempt',
+  'feeList',
+];
 
 function billOf(job) {
   if (job.status === 'requested') return quoteRental(job);
@@ -18,15 +28,6 @@ export async function viewLink(scope, { jobId, expiresAt }, t) {
   const job = await loadJobRecord(scope, jobId);
   const { number, status, state, sizeLabel, wasteTypeName, dropDate, pickupDate, address } = job;
   const { paymentState, paidCents, payBy, terms, freeCancelUntil } = job;
-  const {
-    extraDayCents,
-    includedPounds,
-    overagePerTonCents,
-    lateCancelFeeCents,
-    taxRatePct,
-    taxExempt,
-    feeList,
-  } = job.prices;
   const beforeDrop = mayMovePin(job);
   return {
     business: { name: scope.business.name, phone: scope.business.phone },
@@ -49,14 +50,6 @@ export async function viewLink(scope, { jobId, expiresAt }, t) {
     terms,
     expiresAt,
     freeCancelUntil: beforeDrop && freeCancelUntil > scope.now ? freeCancelUntil : null,
-    prices: {
-      extraDayCents,
-      includedPounds,
-      overagePerTonCents,
-      lateCancelFeeCents,
-      taxRatePct,
-      taxExempt,
-      feeList,
-    },
+    prices: pick(job.prices, PRICES_SHOWN),
   };
 }
