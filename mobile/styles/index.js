@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { themes } from './theme';
 
-export { radius, size, space, themes } from './theme';
+export { entrances, radius, size, space, themes } from './theme';
 
 export const ThemeContext = createContext(themes.light);
 

@@ -85,6 +85,14 @@ const tonesOf = (colors) => ({
   danger: { ink: colors.danger, fill: colors.dangerSoft },
 });
 
+/** Where each thing that springs into view starts from. */
+export const entrances = {
+  scrim: { opacity: 0, rise: 0 },
+  sheet: { opacity: 1, rise: 320 },
+  step: { opacity: 0, rise: space.md },
+  toast: { opacity: 1, rise: -120 },
+};
+
 const shared = { space, radius, size, type, spring };
 
 export const themes = {

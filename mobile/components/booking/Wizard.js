@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Animated, Keyboard } from 'react-native';
-import { useSession, useSpring } from '../../hooks';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useSession } from '../../hooks';
 import { useBackAStep } from '../../hooks/booking/useBackAStep';
 import { useTranslation } from '../../localization/useTranslation';
 import { space } from '../../styles';
 import { Screen } from '../common';
-import { AfterPaint, Button, IconButton, Sheet } from '../ui';
+import { AfterPaint, Button, Entering, IconButton, Sheet } from '../ui';
 import { AddressStep } from './AddressStep';
 import { CustomerStep } from './CustomerStep';
 import { DatesStep } from './DatesStep';
@@ -76,21 +76,13 @@ export function Wizard({ flow, checkout }) {
       }
       scrollRef={page}
     >
-      <Arriving key={step.name}>
-        <StepView flow={flow} checkout={checkout} />
-      </Arriving>
+      <Entering key={step.name} as="step" style={STEP}>
+        <AfterPaint>
+          <StepView flow={flow} checkout={checkout} />
+        </AfterPaint>
+      </Entering>
       {leaving && <LeaveSheet onKeep={onLeave} onDiscard={discard} onClose={() => setLeaving(false)} />}
     </Screen>
-  );
-}
-
-function Arriving({ children }) {
-  const shown = useSpring(1, 0);
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [space.md, 0] });
-  return (
-    <Animated.View style={{ flexGrow: 1, gap: space.md, opacity: shown, transform: [{ translateY }] }}>
-      <AfterPaint>{children}</AfterPaint>
-    </Animated.View>
   );
 }
 
@@ -111,3 +103,5 @@ function LeaveSheet({ onKeep, onDiscard, onClose }) {
     />
   );
 }
+
+const STEP = { flexGrow: 1, gap: space.md };

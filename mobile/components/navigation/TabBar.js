@@ -1,12 +1,12 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLatest, useSpring } from '../../hooks';
+import { useLatest } from '../../hooks';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, size, space, useTheme } from '../../styles';
-import { Badge, Icon, Text, Touchable } from '../ui';
+import { Badge, Icon, Sliding, Text, Touchable } from '../ui';
 import { useKeyboardCrowds } from './useKeyboardCrowds';
 
 const RAISED_SIZE = 56;
@@ -44,7 +44,9 @@ export function TabBar({ tabs, current, onSelect }) {
           style={styles.tabs}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          {width > 0 && <Indicator left={(position + 0.5) * tabWidth - INDICATOR_WIDTH / 2} />}
+          {width > 0 && (
+            <Sliding style={styles.indicator} x={(position + 0.5) * tabWidth - INDICATOR_WIDTH / 2} />
+          )}
           {tabs.map((tab) => (
             <Tab key={tab.name} {...tab} selected={tab.name === current} onSelect={select} />
           ))}
@@ -67,11 +69,6 @@ const Glass = memo(function Glass() {
     </BlurView>
   );
 });
-
-function Indicator({ left }) {
-  const styles = useStyles();
-  return <Animated.View style={[styles.indicator, { transform: [{ translateX: useSpring(left) }] }]} />;
-}
 
 const useNoBadge = () => 0;
 

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Animated, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrowserBack } from '../../hooks/useBrowserBack';
-import { useSpring } from '../../hooks/useSpring';
 import { useTranslation } from '../../localization/useTranslation';
 import { makeStyles, space } from '../../styles';
 import { Button } from './Button';
@@ -10,6 +9,7 @@ import { AfterPaint } from './Deferred';
 import { IconButton } from './IconButton';
 import { AboveKeyboard, SheetScrollView } from './Keyboard';
 import { Row } from './Layout';
+import { Entering } from './Motion';
 import { NativeModal } from './NativeModal';
 import { Notice } from './Notice';
 import { Lockable } from './ScrollLock';
@@ -32,11 +32,9 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const shown = useSpring(1, 0);
   const [asking, setAsking] = useState(false);
   const close = () => (dirty ? setAsking(true) : onClose());
   useBrowserBack(close);
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [320, 0], extrapolate: 'clamp' });
   const actions = asking ? <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} /> : footer;
 
   return (
@@ -47,12 +45,13 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
       aria-label={title}
       onRequestClose={close}
     >
-      <Animated.View style={[styles.scrim, { opacity: shown }]} />
+      <Entering as="scrim" style={styles.scrim} />
       <AboveKeyboard tuck={insets.bottom} style={[styles.frame, { paddingTop: insets.top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.outside} />
-        <Animated.View
+        <Entering
+          as="sheet"
           onAccessibilityEscape={close}
-          style={[styles.sheet, { paddingBottom: insets.bottom + space.xs, transform: [{ translateY }] }]}
+          style={[styles.sheet, { paddingBottom: insets.bottom + space.xs }]}
         >
           <Row align="flex-start" style={styles.head}>
             <Text
@@ -82,7 +81,7 @@ function OpenSheet({ title, subtitle, onClose, footer, dirty, children }) {
             </Lockable>
           </AfterPaint>
           {Boolean(actions) && <View style={styles.footer}>{actions}</View>}
-        </Animated.View>
+        </Entering>
       </AboveKeyboard>
       <DoubleTapShield />
       <Toasts passive />

@@ -1,7 +1,6 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSpring } from '../../hooks/useSpring';
 import { useTranslation } from '../../localization/useTranslation';
 import { toast } from '../../services/toast';
 import { makeStyles } from '../../styles';
@@ -9,6 +8,7 @@ import { IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Stack } from './Layout';
 import { ICON_OF_TONE } from './Notice';
+import { Entering } from './Motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,7 +34,6 @@ export function Toasts({ passive }) {
 function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const translateY = useSpring(0, -120);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   function open() {
@@ -44,7 +43,7 @@ function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
   // A banner with nothing to open lets taps through to the header under it.
   const Frame = onPress ? Touchable : View;
   return (
-    <Animated.View style={[styles.slide, { transform: [{ translateY }] }, !onPress && styles.untouchable]}>
+    <Entering as="toast" style={[styles.slide, !onPress && styles.untouchable]}>
       <Frame
         testID="toast"
         style={[styles.banner, onPress && styles.dismissible]}
@@ -59,7 +58,7 @@ function Banner({ tone, icon = ICON_OF_TONE[tone], title, message, onPress }) {
       {onPress && (
         <IconButton icon="x" label={t('common.dismiss')} onPress={toast.hide} style={styles.dismiss} />
       )}
-    </Animated.View>
+    </Entering>
   );
 }
 

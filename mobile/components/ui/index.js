@@ -10,6 +10,7 @@ export { FieldPair } from './FieldPair';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Divider, Row, Stack } from './Layout';
+export { Entering, Sliding } from './Motion';
 export { Notice } from './Notice';
 export { Pill } from './Pill';
 export { Menu, MenuRow, ToggleRow, ValueRow } from './Rows';
